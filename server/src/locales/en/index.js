@@ -1,0 +1,3 @@
+export * from "./common.js";
+export * as emails from "./emails.js";
+export * as pages from "./pages.js";
