@@ -16,9 +16,13 @@ export class CommandError extends Error {
 
 const exitCodeOf = (signal) => 128 + constants.signals[signal];
 
+export function throwIfStopped() {
+  if (stopSignal) throw new CommandError("Stopped.", exitCodeOf(stopSignal));
+}
+
 /** Runs a program to its end. Its output is shown, or with `capture` returned. */
 export async function run(command, args, { capture = false, ...options } = {}) {
-  if (stopSignal) throw new CommandError("Stopped.", exitCodeOf(stopSignal));
+  throwIfStopped();
   const stdio = capture ? ["ignore", "pipe", "pipe"] : "inherit";
   const child = spawn(command, args, { stdio, ...options });
   const chunks = [];
@@ -36,26 +40,31 @@ export async function run(command, args, { capture = false, ...options } = {}) {
 /** As `run`, but throws `failure`, after any captured output, unless the program succeeds. */
 export async function runOrFail(failure, command, args, options) {
   const { code, output } = await run(command, args, options);
-  if (code !== 0) throw new CommandError(stopSignal ? "Stopped." : output + failure, code);
+  throwIfStopped();
+  if (code !== 0) throw new CommandError(output + failure, code);
   return output;
 }
 
+function passOn(signal) {
+  stopSignal = signal;
+  for (const child of children) child.kill(signal);
+}
+
 /**
- * Runs the body of a command, whose result is the exit code. A signal is passed on to the running
- * programs, so that a server shuts down cleanly before the command ends.
+ * Runs the body of a command, whose result is the exit code, and says whether it succeeded.
+ * Meanwhile a signal is passed on to the running programs, so that none outlives the command.
  */
 export async function main(body) {
-  for (const signal of STOP_SIGNALS) {
-    process.on(signal, () => {
-      stopSignal = signal;
-      for (const child of children) child.kill(signal);
-    });
-  }
+  for (const signal of STOP_SIGNALS) process.on(signal, passOn);
   try {
     process.exitCode = (await body()) ?? 0;
+    throwIfStopped();
   } catch (error) {
     if (!(error instanceof CommandError)) throw error;
     console.error(error.message);
     process.exitCode = error.exitCode;
+  } finally {
+    for (const signal of STOP_SIGNALS) process.off(signal, passOn);
   }
+  return process.exitCode === 0;
 }
