@@ -13,10 +13,15 @@ export function installCrashReports() {
   ExceptionsManager.unstable_setExceptionDecorator(scrubExceptionData);
 
   if (!TurboModuleRegistry.get("NativeRNFBTurboCrashlytics")) return;
-  // Loaded only now, since it needs its native half.
-  const { getCrashlytics, recordError } = require("@react-native-firebase/crashlytics");
-  const crashlytics = getCrashlytics();
-  record = (error) => recordError(crashlytics, error);
+  try {
+    // Loaded only now, since it needs its native half.
+    const { getCrashlytics, recordError } = require("@react-native-firebase/crashlytics");
+    const crashlytics = getCrashlytics();
+    record = (error) => recordError(crashlytics, error);
+  } catch {
+    // A wrong Firebase file must not keep anyone from checking in.
+    return;
+  }
 
   // Crashlytics has just installed a handler that uploads whatever it is given.
   const upload = ErrorUtils.getGlobalHandler();
