@@ -22,7 +22,7 @@ const compacted = new WeakMap();
 // Prettier spreads templates over many indented lines, which no reader should have to download.
 function compact(strings) {
   if (!compacted.has(strings)) {
-    const parts = strings.map((part) => part.replace(/\s*\n\s*/g, " "));
+    const parts = strings.map((part) => part.replace(/\n\s*>/g, ">").replace(/\s*\n\s*/g, " "));
     compacted.set(strings, parts);
   }
   return compacted.get(strings);

@@ -7,7 +7,12 @@ import { TONES } from "../palette.js";
 
 const filled = (tone) => `background:${TONES[tone].fill};color:${TONES[tone].ink}`;
 const phoneLink = (phone) =>
-  phone && html` <a href="${telUrl(phone)}" style="white-space:nowrap"><b>${phone}</b></a>`;
+  phone &&
+  html`<br /><a
+      href="${telUrl(phone)}"
+      style="${filled("info")};display:inline-block;margin:6px 0;padding:12px 18px;border-radius:12px;font-weight:700"
+      >${phone}</a
+    >`;
 
 export const banner = (tone, title) => ({
   text: title,
@@ -48,7 +53,7 @@ export const steps = (items) => ({
     .map(({ text, phone }, index) => `${index + 1}. ${text}${phone ? ` ${phone}` : ""}`)
     .join("\n"),
   markup: html`<ol style="padding-left:28px;margin:0">
-    ${items.map(({ text, phone }) => html`<li>${text}${phoneLink(phone)}</li>`)}
+    ${items.map(({ text, phone }) => html`<li style="margin:6px 0">${text}${phoneLink(phone)}</li>`)}
   </ol>`,
 });
 
@@ -73,6 +78,6 @@ export const brief = (words, parts) => ({
 export const footer = (lines) => ({
   text: `-- \n${lines.join("\n")}`,
   markup: html`<p style="font-size:15px;border-top:1px solid #9ab;padding-top:12px;margin-top:28px">
-    ${lines.join(" ")}
+    ${lines.map((line) => html`${line}<br />`)}
   </p>`,
 });

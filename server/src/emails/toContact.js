@@ -4,10 +4,15 @@ import { medicalBrief } from "@living-alone/rules/medical/brief";
 import { briefContext, howItEnded, identity, lastCheckIn, silence } from "../locales/sentences.js";
 import { banner, brief, button, footer, heading, paragraph, steps, strong } from "./blocks.js";
 
-const letter = ({ words, person, contactName }, { tone, title, subject = title }, blocks) => ({
-  subject,
+const letter = (
+  { words, person, contactName },
+  { tone, title, subject = title, unverified },
+  blocks,
+) => ({
+  subject: unverified ? words.emails.unverifiedSubject(subject) : subject,
   blocks: [
     banner(tone, title),
+    unverified && strong(words.emails.unverifiedSender),
     paragraph(words.emails.greeting(contactName)),
     blocks,
     footer([words.emails.whyContact(identity(words, person)), words.notAnEmergencyService]),
@@ -30,7 +35,6 @@ const linkToAlert = ({ words, alertUrl }) => [
 
 const askToConfirm = ({ words, person, verified, inviteUrl }) =>
   !verified && [
-    strong(words.emails.unverifiedSender),
     paragraph(words.alert.unverified(identity(words, person))),
     inviteUrl && button(words, words.emails.answerInvitation, inviteUrl),
   ];
@@ -40,12 +44,6 @@ function alertHeadline(mail, state) {
   const title = words.labelled(words.alert[state], silence(mail));
   return { tone: state, title, subject: repeat ? words.emails.alert.repeatSubject(title) : title };
 }
-
-const labelledIfUnverified = ({ words, verified }, { tone, title, subject = title }) => ({
-  tone,
-  title,
-  subject: verified ? subject : words.emails.unverifiedSubject(subject),
-});
 
 function medicalDetails(mail) {
   const { words, person, medical } = mail;
@@ -76,7 +74,7 @@ export function invite(mail) {
 
 export function warning(mail) {
   const { words, times, person, verified, repeat, afterOutage, emergencyDueAt } = mail;
-  return letter(mail, labelledIfUnverified(mail, alertHeadline(mail, "warning")), [
+  return letter(mail, { ...alertHeadline(mail, "warning"), unverified: !verified }, [
     repeat && paragraph(words.emails.alert.repeat),
     paragraph(lastCheckIn(mail)),
     !emergencyDueAt && strong(words.emails.alert.nowEmergency),
@@ -129,7 +127,7 @@ export function test(mail) {
   const { words, person } = mail;
   const said = words.emails.test;
   const title = words.labelled(said.label, said.title(person.name));
-  return letter(mail, labelledIfUnverified(mail, { tone: "info", title }), [
+  return letter(mail, { tone: "info", title, unverified: !mail.verified }, [
     strong(said.onlyATest(person.name)),
     paragraph(said.real),
     paragraph(said.spam),

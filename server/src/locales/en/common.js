@@ -1,11 +1,11 @@
 /** What emails and pages both say. */
+import { counted } from "./counted.js";
+
 const WEEKDAYS = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
 const MONTHS =
   "January February March April May June July August September October November December".split(
     " ",
   );
-
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
 export const product = "Living Alone Safety";
 export const languageName = "English";
@@ -64,7 +64,7 @@ export const alert = {
     `${who} named you as an emergency contact, but you have not confirmed it. Only confirmed contacts get the emergency email.`,
   handledBy: (name, when) => `${name} said “I'm handling this” on ${when}.`,
   medical: "Medical details",
-  medicalSource: (name) => `As written by ${name}. No doctor has checked them.`,
+  medicalSource: (name) => `As written by ${name}. We have not checked them.`,
   medicalUnavailable:
     "The medical details are unavailable because of a fault on our side. Please don't wait for them.",
 };

@@ -1,4 +1,4 @@
-import { counted } from "./common.js";
+import { counted } from "./counted.js";
 
 export const greeting = (name) => `Hello ${name},`;
 export const link = (label) => `${label}:`;
@@ -8,7 +8,7 @@ export const answerInvitation = "Confirm or decline";
 export const whyContact = (who) => `You get this email because ${who} named you as a contact.`;
 export const checkInButton = "Open the check-in page";
 export const checkInHow =
-  "Tap “I'm safe” in the app, or on the page below. It works on any device, without signing in.";
+  "Tap “I'm safe” in the app, or on the page below, which works on any device, without signing in.";
 
 export const code = {
   subject: (digits) => `${digits} is your Living Alone Safety code`,
@@ -59,7 +59,7 @@ export const resolved = {
 export const test = {
   label: "Test",
   title: (name) => `${name} is trying out their alerts`,
-  onlyATest: (name) => `This is only a test, which ${name} sent. Nothing is wrong.`,
+  onlyATest: (name) => `This is only a test, which ${name} sent. It is not a real alert.`,
   real: "A real alert would come from this address, and ask you to call, then visit, then ring the emergency services.",
   spam: "If this landed in your spam folder, mark it as “not spam” and add us to your address book.",
 };

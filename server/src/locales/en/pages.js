@@ -1,4 +1,4 @@
-import { counted } from "./common.js";
+import { counted } from "./counted.js";
 
 export const confirm = "Yes, I'll be a contact";
 export const decline = "No, don't email me";

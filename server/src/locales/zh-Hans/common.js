@@ -53,7 +53,7 @@ export const alert = {
   warning: "预警",
   emergency: "紧急情况",
   silent: (name, span) => `${name}已有${span}没有报平安`,
-  automatic: "这是系统自动发出的通知，也可能只是手机没电或一时忘了，是一场虚惊。还请您确认一下。",
+  automatic: "这是系统自动发出的通知，有可能是误报，比如手机没电或一时忘了。还请您确认一下。",
   afterOutage: (name) => `我们的服务中断过一段时间，${name}可能报过平安，只是我们没有收到。`,
   whatToDo: "请您这样做",
   call: (name) => `给${name}打电话。`,
@@ -64,7 +64,7 @@ export const alert = {
     `${who}把您设为了紧急联系人，但您还没有确认。只有确认过的联系人才会收到紧急情况邮件。`,
   handledBy: (name, when) => `${name}已在${when}表示“我来处理”。`,
   medical: "医疗信息",
-  medicalSource: (name) => `以下内容由${name}本人填写，未经医生核实。`,
+  medicalSource: (name) => `以下内容由${name}本人填写，我们未作核实。`,
   medicalUnavailable: "由于我们这边出了故障，医疗信息暂时无法读取。请不要等待，先去联系。",
 };
 

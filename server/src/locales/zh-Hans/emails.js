@@ -52,7 +52,7 @@ export const resolved = {
 export const test = {
   label: "测试",
   title: (name) => `${name}正在测试通知能否送达`,
-  onlyATest: (name) => `这只是${name}发起的一次测试，一切正常，请放心。`,
+  onlyATest: (name) => `这只是${name}发起的一次测试，不是真正的警报。`,
   real: "真正的警报也会从这个地址发出，到时请您先打电话，再上门查看，必要时拨打急救电话。",
   spam: "如果这封邮件进了垃圾箱，请标记为“不是垃圾邮件”，并把我们加入通讯录。",
 };

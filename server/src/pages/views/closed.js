@@ -1,16 +1,17 @@
 /** The pages for a link that leads to no open alert. */
-import { SECOND } from "@living-alone/rules/time";
+import { MINUTE, SECOND } from "@living-alone/rules/time";
 
 import { howItEnded } from "../../locales/sentences.js";
 import { page } from "./layout.js";
-import { actionButton, banner, card, form, notice, paragraphs } from "./parts.js";
+import { actionButton, banner, card, form, hint, notice, paragraphs } from "./parts.js";
 
 export const alertEndedPage = page((view) => {
   const { words, times, person, reason, endedAt, tappedAt, anotherOpen } = view;
   const said = words.pages.alertEnded;
+  const at = tappedAt ?? endedAt;
   const story = paragraphs(
-    ...howItEnded(view, { at: tappedAt ?? endedAt, endedAt }),
-    said.when(times.full(endedAt)),
+    ...howItEnded(view, { at, endedAt }),
+    endedAt - at >= MINUTE && said.when(times.full(endedAt)),
     said.nothingPrivate,
   );
   if (!anotherOpen) {
@@ -37,7 +38,12 @@ export const expiredPage = page(({ words, times, canRenew, renewed, renewWaitSec
   const renewal = renewWaitSeconds
     ? paragraphs(said.wait(times.span(renewWaitSeconds * SECOND)))
     : canRenew && [paragraphs(said.stillOpen), form(actionButton("renew", said.renew))];
-  return notice({ tone: "info", title: said.title }, paragraphs(said.why), renewal, advice);
+  return notice(
+    { tone: renewal ? "warning" : "info", title: said.title },
+    renewal,
+    advice,
+    hint(said.why),
+  );
 });
 
 export const notFoundPage = page(({ words: { pages } }) =>

@@ -10,8 +10,10 @@ import { TONES } from "../../palette.js";
 const toneRules = Object.entries(TONES).map(
   ([tone, { fill, ink }]) => `.${tone}{--fill:${fill};--ink:${ink}}`,
 );
-const sheet = readFileSync(new URL("styles.css", import.meta.url), "utf8").replace(/\n\s*/g, "");
-const STYLE = trusted(`<style>${toneRules.join("")}${sheet}</style>`);
+const sheets = ["styles.css", "print.css"].map((file) =>
+  readFileSync(new URL(file, import.meta.url), "utf8").replace(/\n\s*/g, ""),
+);
+const STYLE = trusted(`<style>${[...toneRules, ...sheets].join("")}</style>`);
 
 const languageLinks = (current) =>
   LOCALES.filter((locale) => locale !== current).map(

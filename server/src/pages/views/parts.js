@@ -11,7 +11,7 @@ const ICONS = {
 /** Skips what is empty, so that a sentence can carry its condition. */
 export const paragraphs = (...texts) => texts.filter(Boolean).map((text) => html`<p>${text}</p>`);
 
-export const hint = (text) => html`<p><small>${text}</small></p>`;
+export const hint = (text) => html`<small>${text}</small>`;
 
 /** The page's heading, on the colour and with the icon of its level of alarm. */
 export const banner = ({ tone, label, title }, ...content) =>

@@ -152,7 +152,7 @@ svg {
   flex: auto;
   width: auto;
   min-height: 3rem;
-  padding: 0.5rem;
+  padding: 0.5rem 0.25rem;
   font-size: 1rem;
 }
 .button {
@@ -198,6 +198,9 @@ article,
   padding: 0.625rem 0;
   border-top: 1px solid var(--line);
 }
+small {
+  display: block;
+}
 dt,
 small,
 footer {
@@ -222,8 +225,11 @@ pre {
   padding: 0;
   list-style: none;
 }
-.mail a,
-.mail small {
+.mail li:first-child {
+  padding-top: 0;
+  border: 0;
+}
+.mail a {
   display: block;
   text-decoration: none;
 }
@@ -240,50 +246,4 @@ summary {
 }
 footer {
   padding-bottom: 2rem;
-}
-.print {
-  display: none;
-}
-@page {
-  margin: 14mm;
-}
-@media print {
-  :root {
-    --page: #fff;
-    --text: #000;
-    --muted: #333;
-    --link: #000;
-    font-size: 9.5pt;
-  }
-  header,
-  form,
-  .screen {
-    display: none;
-  }
-  .print {
-    display: block;
-  }
-  main,
-  footer {
-    max-width: none;
-    padding: 0;
-  }
-  section,
-  .banner {
-    gap: 0.25rem;
-    margin: 0 0 1rem;
-    padding: 0;
-    border: 0;
-    background: none;
-    color: inherit;
-  }
-  dl div {
-    display: grid;
-    grid-template-columns: 14rem 1fr;
-    padding: 0.25rem 0;
-  }
-  dd a {
-    padding: 0;
-    text-decoration: none;
-  }
 }
