@@ -50,7 +50,9 @@ export const alertEnded = {
 
 export const expired = {
   title: "This link has expired",
-  why: "To protect private details, alert links work for 7 days.",
+  why: "To protect private details, our links work for 7 days.",
+  instead:
+    "Please use the link in our most recent email. If this was an invitation, ask the person who invited you to send it again. To check in, open the app.",
   stillOpen: "The emergency is still open. We can send a new link to the same email address.",
   renew: "Email me a new link",
   renewedTitle: "A new link is on its way",

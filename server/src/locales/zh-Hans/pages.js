@@ -47,7 +47,9 @@ export const alertEnded = {
 
 export const expired = {
   title: "链接已过期",
-  why: "为保护隐私，警报链接只在7天内有效。",
+  why: "为保护隐私，链接只在7天内有效。",
+  instead:
+    "请使用我们最新一封邮件里的链接。如果这是一份邀请，可以请邀请人重新发送；如果要报平安，请打开应用。",
   stillOpen: "紧急情况尚未解除。我们可以把新链接发到您原来的邮箱。",
   renew: "给我发送新链接",
   renewedTitle: "新链接正在发送",

@@ -40,7 +40,7 @@ export const expiredPage = page(({ words, times, canRenew, renewed, renewWaitSec
     : canRenew && [paragraphs(said.stillOpen), form(actionButton("renew", said.renew))];
   return notice(
     { tone: renewal ? "warning" : "info", title: said.title },
-    renewal,
+    renewal || paragraphs(said.instead),
     advice,
     hint(said.why),
   );
