@@ -189,6 +189,11 @@ export const pause = (watch, pausedUntil, now) =>
 export const resume = (watch, now) =>
   unchanged(isPaused(watch, now) ? restartedAt(watch, now) : watch);
 
-/** Starts the timers afresh without a check-in, for when the record of check-ins can't be trusted. */
-export const restartTimers = (watch, now) =>
-  unchanged(isAlert(watch.state) || isPaused(watch, now) ? watch : restartedAt(watch, now));
+/**
+ * For when recent check-ins may have been lost. The timers start afresh, unless an alert is open:
+ * that stands, but gives the user the same hour as an outage does before private data goes out.
+ */
+export function restartTimers(watch, now) {
+  if (watch.state === "warning") return stepTo(watch, { emergencyNotBefore: now + OUTAGE_GRACE });
+  return unchanged(isAlert(watch.state) || isPaused(watch, now) ? watch : restartedAt(watch, now));
+}

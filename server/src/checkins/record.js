@@ -1,0 +1,106 @@
+import { randomUUID } from "node:crypto";
+
+import { acceptTap, MERGE_WITHIN, mergeTarget } from "@living-alone/rules/checkIns";
+import { canCredit, credit, recount, unlock } from "@living-alone/rules/energy";
+import { checkIn as applyToTimers } from "@living-alone/rules/timers";
+
+import { lockUsers } from "../accounts/users.js";
+import { insertRows, selectRows, updateRows } from "../db/rows.js";
+import { batched } from "../lib/batch.js";
+import { groupBy, indexBy, pluck } from "../lib/collections.js";
+import { applyChanges } from "../monitor/applyChanges.js";
+import { transact } from "../work.js";
+
+export const storedCheckIns = ({ db }) =>
+  db.selectFrom("checkIns").selectAll().where("cursor", "is not", null);
+
+/** The rows that these check-ins may repeat, or be merged into. */
+async function findRelatives(work, checkIns, users) {
+  const sameId = await selectRows(work.db, "checkIns", "id", pluck(checkIns, "clientId"));
+  const targets = await selectRows(work.db, "checkIns", "id", pluck(sameId, "mergedInto"));
+  // Nothing stored is later than the last check-in, so the usual tap needs no search.
+  const crowded = checkIns.filter(({ userId, at }) => {
+    const { lastCheckInAt } = users.get(userId);
+    return lastCheckInAt !== null && at <= lastCheckInAt + MERGE_WITHIN;
+  });
+  if (crowded.length === 0) return [...sameId, ...targets];
+  const isNear = (eb, { userId, localDate, at }) =>
+    eb.and([eb.and({ userId, localDate }), eb.between("at", at - MERGE_WITHIN, at + MERGE_WITHIN)]);
+  const near = await storedCheckIns(work)
+    .where((eb) => eb.or(crowded.map((checkIn) => isNear(eb, checkIn))))
+    .execute();
+  return [...sameId, ...targets, ...near];
+}
+
+async function progressWith(work, user, row, unsaved) {
+  const progress = JSON.parse(user.progress);
+  if (row.mergedInto) return unlock(progress, row);
+  if (canCredit(progress, row)) return credit(progress, row);
+  const stored = await storedCheckIns(work).where("userId", "=", user.id).execute();
+  return recount([...stored, ...unsaved.filter(({ cursor }) => cursor), row], progress.unlocked);
+}
+
+/** Takes one user's check-ins in turn. Gives the change to them, the new rows, and each one's record. */
+async function admit(work, before, checkIns, relatives) {
+  let user = before;
+  const [steps, rows, records] = [[], [], []];
+  for (const { clientId, ...checkIn } of checkIns) {
+    const known = [...relatives, ...rows];
+    let row = known.find(({ id }) => id === clientId);
+    if (!row) {
+      const mergedInto =
+        mergeTarget(
+          checkIn,
+          known.filter(({ cursor }) => cursor),
+        )?.id ?? null;
+      const cursor = mergedInto ? null : user.checkInCount + 1;
+      row = { ...checkIn, id: clientId ?? randomUUID(), cursor, mergedInto };
+      const progress = JSON.stringify(await progressWith(work, user, row, rows));
+      const change = applyToTimers(user, row, work.now);
+      user = { ...change.watch, progress, checkInCount: cursor ?? user.checkInCount };
+      steps.push(...change.steps);
+      if (clientId || !mergedInto) rows.push(row);
+    }
+    records.push(known.find(({ id }) => id === row.mergedInto) ?? row);
+  }
+  return { watch: user, steps, rows, records };
+}
+
+/**
+ * Records taps, `{ userId, source, id?, at?, timeZone?, handsFreeTokenId? }`, in one transaction.
+ * Gives `{ user, record }` for each, or null where the account is gone.
+ */
+export async function recordTaps(work, taps) {
+  const users = indexBy(await lockUsers(work, pluck(taps, "userId")), "id");
+  const checkIns = taps
+    .filter(({ userId }) => users.has(userId))
+    .map(({ userId, source, id, at, timeZone }) => ({
+      userId,
+      source,
+      clientId: id,
+      ...acceptTap({ at, timeZone: timeZone ?? users.get(userId).timeZone }, work.now),
+    }));
+  const checkInsOf = groupBy(checkIns, "userId");
+  const relativesOf = groupBy(await findRelatives(work, checkIns, users), "userId");
+
+  const outcomes = new Map();
+  for (const [id, user] of users)
+    outcomes.set(id, await admit(work, user, checkInsOf(id), relativesOf(id)));
+
+  await insertRows(
+    work.db,
+    "checkIns",
+    [...outcomes.values()].flatMap(({ rows }) => rows),
+  );
+  const saved = indexBy(await applyChanges(work, [...outcomes.values()]), "id");
+  await updateRows(work.db, "tokens", pluck(taps, "handsFreeTokenId"), { lastUsedAt: work.now });
+  return taps.map(({ userId }) =>
+    saved.has(userId)
+      ? { user: saved.get(userId), record: outcomes.get(userId).records.shift() }
+      : null,
+  );
+}
+
+/** Gives a function that records one tap. Taps that arrive together share a commit. */
+export const createTapRecorder = (services) =>
+  batched((taps) => transact(services, (work) => recordTaps(work, taps)));

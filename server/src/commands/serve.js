@@ -1,0 +1,27 @@
+import { realClock } from "../clock.js";
+import { openStorage } from "../db/open.js";
+import { createLog } from "../log.js";
+import { createListMailer } from "../outbox/listMailer.js";
+import { createSmtpMailer } from "../outbox/smtpMailer.js";
+import { startServer } from "../server.js";
+import { readServerSettings } from "../settings.js";
+import { run, serveUntilSignalled } from "./run.js";
+
+await run(async () => {
+  const settings = readServerSettings(process.env);
+  const log = createLog();
+  const mailer = settings.trialMode
+    ? createListMailer(realClock, { keep: 500 })
+    : createSmtpMailer(settings);
+  const server = await startServer({
+    settings,
+    ...(await openStorage(settings, log)),
+    clock: realClock,
+    mailer,
+    log,
+  });
+  const notes = settings.trialMode
+    ? [`Trial mode: no email leaves this computer. Read it at ${server.url}/inbox`]
+    : [];
+  serveUntilSignalled(server, ...notes);
+});

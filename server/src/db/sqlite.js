@@ -1,0 +1,45 @@
+import { EventEmitter } from "node:events";
+
+import Database from "better-sqlite3";
+import { Kysely, sql, SqliteAdapter, SqliteDialect } from "kysely";
+
+// One connection runs one transaction at a time, so the row locks that PostgreSQL needs can go.
+const withoutRowLocks = {
+  transformQuery: ({ node }) => (node.endModifiers ? { ...node, endModifiers: undefined } : node),
+  transformResult: async ({ result }) => result,
+};
+
+// SQLite can roll a migration back, though Kysely assumes that it can't.
+class TransactionalDialect extends SqliteDialect {
+  createAdapter() {
+    return Object.defineProperty(new SqliteAdapter(), "supportsTransactionalDdl", { value: true });
+  }
+}
+
+export function openSqlite(file) {
+  const connection = new Database(file);
+  connection.pragma("journal_mode = WAL");
+  connection.pragma("synchronous = FULL");
+  connection.pragma("foreign_keys = ON");
+  connection.pragma("secure_delete = ON");
+
+  const db = new Kysely({
+    dialect: new TransactionalDialect({ database: connection }),
+    plugins: [withoutRowLocks],
+  });
+  const changes = new EventEmitter();
+
+  return {
+    db,
+    shared: false,
+    serialKey: sql`integer primary key autoincrement`,
+    announce: (userIds) => changes.emit("changed", userIds),
+    listen: ({ onChange }) => changes.on("changed", onChange),
+    /** Deleted rows stay readable in the write-ahead log until it is emptied. */
+    scrub: () => sql`pragma wal_checkpoint(TRUNCATE)`.execute(db),
+    async close() {
+      await db.destroy();
+      connection.close();
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+
+import { cycleStart, NEW_WATCH, nextDueAt } from "@living-alone/rules/timers";
+
+import { closeAlerts } from "../alerts/close.js";
+import { raiseAlerts } from "../alerts/raise.js";
+import { insertRows, upsertRows } from "../db/rows.js";
+import { queueMail } from "../outbox/queue.js";
+
+const CHANGING_COLUMNS = [
+  ...Object.keys(NEW_WATCH),
+  "dueAt",
+  "alertId",
+  "checkInCount",
+  "progress",
+];
+
+const pushEvent = (user) => ({
+  id: randomUUID(),
+  userId: user.id,
+  kind: "reminder",
+  channel: "push",
+  status: "queued",
+  createdAt: user.remindedAt,
+});
+
+/** Of the steps that one transaction gathered, those that a later check-in in it has not undone. */
+function stepsStillOwed(user, steps) {
+  const lastResolved = steps.findLastIndex(({ kind }) => kind === "resolved");
+  return steps
+    .slice(Math.max(lastResolved, 0))
+    .filter(({ kind }) => (kind === "resolved" ? user.alertId : user.state !== "safe"));
+}
+
+/**
+ * Carries out what the timers decided for locked users. Each change is `{ watch, steps }`, where the
+ * watch is the user's whole row. Gives the rows as saved.
+ */
+export async function applyChanges(work, changes) {
+  const users = changes.map(({ watch }) => ({ ...watch, dueAt: nextDueAt(watch) }));
+  const owed = changes.flatMap(({ steps }, index) =>
+    stepsStillOwed(users[index], steps).map((step) => ({ ...step, user: users[index] })),
+  );
+  const stepsOf = (...kinds) => owed.filter(({ kind }) => kinds.includes(kind));
+
+  await closeAlerts(work, stepsOf("resolved"));
+  await raiseAlerts(work, stepsOf("warning", "emergency", "repeat"));
+  await insertRows(
+    work.db,
+    "alertEvents",
+    stepsOf("reminder").map(({ user }) => pushEvent(user)),
+  );
+  for (const { user } of stepsOf("nudge")) {
+    queueMail(work, { template: "nudge", userId: user.id, data: { cycleStart: cycleStart(user) } });
+  }
+
+  await upsertRows(work.db, "users", users, { key: ["id"], columns: CHANGING_COLUMNS });
+  for (const { id } of users) work.changed.add(id);
+  return users;
+}
