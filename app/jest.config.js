@@ -1,0 +1,38 @@
+const fs = require("node:fs");
+const path = require("node:path");
+
+// testing/fakes/<package>.js stands in for that package, with "__" for the "/" of a scoped name.
+const fakes = Object.fromEntries(
+  fs
+    .readdirSync(path.join(__dirname, "testing/fakes"))
+    .map((file) => [
+      `^${path.basename(file, ".js").replace("__", "/")}$`,
+      `<rootDir>/testing/fakes/${file}`,
+    ]),
+);
+
+const SHIPPED_AS_MODULES = "react-native|@react-native|expo|@expo|@react-navigation|@noble|@scure";
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ["<rootDir>/src", "<rootDir>/testing"],
+  resolver: "react-native-worklets/jest/resolver",
+  // Named, so that it also applies to the files of rules/ and server/testing/.
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        configFile: path.join(__dirname, "babel.config.js"),
+        caller: { name: "metro", bundler: "metro", platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES}|standard-navigation))`],
+  // Under this preset the browser build of axios gives empty answers, and Node's makes real requests.
+  moduleNameMapper: { ...fakes, "^axios$": require.resolve("axios/dist/node/axios.cjs") },
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
+});
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 60_000 };

@@ -1,0 +1,32 @@
+import { useId } from "react";
+import { TextInput } from "react-native";
+
+import Field, { useFieldStyles } from "~/components/Field";
+import { useTheme } from "~/theme";
+
+/** Other props, `ref` among them, go to the TextInput. Set no `maxLength`: it would cut a paste. */
+export default function TextField({ label, help, error, style, ...props }) {
+  const styles = useFieldStyles();
+  const { colors } = useTheme();
+  const noteId = useId();
+  return (
+    <Field label={label} help={help} error={error} noteId={noteId} testID={props.testID}>
+      <TextInput
+        accessibilityLabel={label}
+        accessibilityHint={error ?? help}
+        aria-describedby={error || help ? noteId : undefined}
+        aria-invalid={Boolean(error)}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.muted}
+        style={[
+          styles.box,
+          styles.typed,
+          props.multiline && styles.multiline,
+          error && styles.wrong,
+          style,
+        ]}
+        {...props}
+      />
+    </Field>
+  );
+}

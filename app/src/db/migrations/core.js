@@ -1,0 +1,10 @@
+export default [
+  `CREATE TABLE cache (name TEXT PRIMARY KEY, json TEXT NOT NULL);
+   CREATE TABLE taps (
+     id TEXT PRIMARY KEY,
+     at INTEGER NOT NULL,
+     source TEXT NOT NULL,
+     timeZone TEXT,
+     refusal TEXT
+   );`,
+];

@@ -1,0 +1,4 @@
+/** A phone runs one copy of the app, so there is nobody to tell. */
+export function tellOtherTabs() {}
+
+export const onNewsFromOtherTabs = () => () => {};

@@ -1,0 +1,2 @@
+export const serverUrl = () =>
+  process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, "") || window.location.origin;
