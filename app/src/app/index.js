@@ -1,0 +1,24 @@
+import { useFonts } from "expo-font";
+import { useEffect, useState } from "react";
+
+import { keepFresh } from "~/app/keepFresh";
+import { onFirstScreen } from "~/app/platform";
+import Layout from "~/layout";
+import { openAccount } from "~/stores/account";
+import { FONT_FILES } from "~/theme/fonts";
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [opened, setOpened] = useState(false);
+  const ready = opened && (fontsLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    openAccount().then(() => setOpened(true));
+    return keepFresh();
+  }, []);
+  useEffect(() => {
+    if (ready) onFirstScreen();
+  }, [ready]);
+
+  return ready ? <Layout /> : null;
+}

@@ -1,0 +1,88 @@
+import { SECOND } from "@living-alone/rules/time";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { TONE_ICONS } from "~/components/Banner";
+import Button from "~/components/Button";
+import Dialog from "~/components/Dialog";
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import { hideToast, useFeedback } from "~/stores/feedback";
+import { COLUMN, RADIUS, SPACE, themedStyles, useTheme } from "~/theme";
+
+// It lies over the header and lets taps through, so it never comes between a thumb and a button.
+function Toast({ toast }) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { message, tone } = toast;
+  useEffect(() => {
+    const timer = setTimeout(hideToast, (toast.tone === "safe" ? 4 : 8) * SECOND);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  const colours = { backgroundColor: tones[tone].tint, borderColor: tones[tone].strong };
+  return (
+    <View style={[styles.layer, { top }]}>
+      <View style={[styles.toast, colours]}>
+        <Icon name={TONE_ICONS[tone]} tone={tone} />
+        <Text variant="label" tone={tone} style={styles.message} testID="toast">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function Question({ title, message, choices, cancelLabel, answer }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Dialog title={title} onClose={() => answer(null)} testID="dialog">
+      {Boolean(message) && <Text style={styles.explanation}>{message}</Text>}
+      {choices.map(({ value, label, kind }, index) => (
+        <Button
+          key={value}
+          label={label}
+          kind={kind ?? (index === 0 ? "primary" : "secondary")}
+          onPress={() => answer(value)}
+          testID={`dialog-${value}`}
+        />
+      ))}
+      <Button
+        kind="quiet"
+        label={cancelLabel ?? t("common.cancel")}
+        onPress={() => answer(null)}
+        testID="dialog-cancel"
+      />
+    </Dialog>
+  );
+}
+
+export default function Feedback() {
+  const { toast, question } = useFeedback();
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      {question && <Question {...question} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  layer: { position: "absolute", left: 0, right: 0, padding: SPACE.xs, pointerEvents: "none" },
+  toast: {
+    ...COLUMN,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.md,
+  },
+  message: { flex: 1 },
+  explanation: { marginBottom: SPACE.sm },
+}));

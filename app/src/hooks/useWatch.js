@@ -1,0 +1,12 @@
+import { advance, deadlines, watchOf } from "@living-alone/rules/timers";
+
+import useNow from "~/hooks/useNow";
+import { useUser } from "~/stores/user";
+
+/** Where the server's timers stand by now. An unsent tap does not move them. */
+export default function useWatch() {
+  const me = useUser((user) => user.me);
+  const now = useNow();
+  const { watch } = advance(watchOf(me), now);
+  return { me, now, watch, due: deadlines(watch) };
+}

@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Header from "~/components/Header";
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import CrashGuard from "~/layout/CrashGuard";
+import Calendar from "~/scenes/Calendar";
+import Home from "~/scenes/Home";
+import ContactsButton from "~/scenes/Home/ContactsButton";
+import Info from "~/scenes/Info";
+import Settings from "~/scenes/Settings";
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { id: "home", name: "Home", component: Home, icon: "home" },
+  { id: "calendar", name: "Calendar", component: Calendar, icon: "calendar-check" },
+  { id: "info", name: "Info", component: Info, icon: "clipboard-text" },
+  { id: "settings", name: "Settings", component: Settings, icon: "cog" },
+];
+
+// Four labels share the screen's width, so they can grow only this far.
+const LABEL_SCALE = 1.2;
+
+function optionsOf({ id, icon }, t) {
+  const label = t(`common.tabs.${id}`);
+  const toneOf = (focused) => (focused ? "primary" : "muted");
+  return {
+    title: id === "home" ? t("common.appName") : label,
+    headerRight: id === "home" ? () => <ContactsButton /> : undefined,
+    tabBarButtonTestID: `tab-${id}`,
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={26} tone={toneOf(focused)} />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text variant="caption" tone={toneOf(focused)} maxFontSizeMultiplier={LABEL_SCALE}>
+        {label}
+      </Text>
+    ),
+  };
+}
+
+export default function Tabs() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const height = 42 + 22 * Math.min(fontScale, LABEL_SCALE) + bottom;
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenOptions={{
+        header: ({ options }) => <Header title={options.title} right={options.headerRight?.()} />,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: { height },
+      }}
+    >
+      {TABS.map((tab) => (
+        <Tab.Screen
+          key={tab.id}
+          name={tab.name}
+          component={tab.component}
+          options={optionsOf(tab, t)}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,18 @@
+import { useContacts } from "~/stores/contacts";
+import { useSession } from "~/stores/session";
+import { useTaps } from "~/stores/taps";
+import { useUser } from "~/stores/user";
+
+/** "starting", "signedOut", "setup" or "ready". Only the last two can count on `me`. */
+export default function useStage() {
+  const status = useSession((session) => session.status);
+  const heard = useUser(({ me }) => me !== null);
+  const monitored = useUser(({ me }) => Boolean(me?.lastCheckInAt));
+  const tapped = useTaps(({ unsent, refused }) => unsent.length + refused.length > 0);
+  const contactsKnown = useContacts(({ known }) => known);
+
+  if (status === "signedOut") return "signedOut";
+  if (status !== "open" || !heard) return "starting";
+  if (monitored || tapped) return "ready";
+  return contactsKnown ? "setup" : "starting";
+}

@@ -1,0 +1,3 @@
+export default function HandsFreeSection() {
+  return null;
+}

@@ -1,0 +1,30 @@
+import { isAlert } from "@living-alone/rules/timers";
+
+import Screen from "~/components/Screen";
+import CheckInButton from "~/containers/CheckInButton";
+import PermissionBanner from "~/containers/PermissionBanner";
+import TrialNotice from "~/containers/TrialNotice";
+import useWatch from "~/hooks/useWatch";
+import AlertReport from "~/scenes/Home/AlertReport";
+import Coverage from "~/scenes/Home/Coverage";
+import Energy from "~/scenes/Home/Energy";
+import LostKeyBanner from "~/scenes/Home/LostKeyBanner";
+import Status from "~/scenes/Home/Status";
+import SyncBanners from "~/scenes/Home/SyncBanners";
+
+export default function Home() {
+  const { me, now, watch, due } = useWatch();
+  return (
+    <Screen testID="home-screen" footer={<CheckInButton />}>
+      <SyncBanners watch={watch} due={due} />
+      <Status watch={watch} due={due} now={now}>
+        <Energy />
+      </Status>
+      {isAlert(watch.state) && <AlertReport alert={me.alert} />}
+      <Coverage />
+      <PermissionBanner />
+      <LostKeyBanner />
+      <TrialNotice />
+    </Screen>
+  );
+}

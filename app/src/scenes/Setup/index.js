@@ -1,0 +1,43 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Platform } from "react-native";
+
+import Header from "~/components/Header";
+import ContactStep from "~/scenes/Setup/ContactStep";
+import ReminderStep from "~/scenes/Setup/ReminderStep";
+import WindowStep from "~/scenes/Setup/WindowStep";
+import { useContacts } from "~/stores/contacts";
+import { useUser } from "~/stores/user";
+
+const STEPS = [WindowStep, ContactStep, ReminderStep];
+
+// Each step saves to the server, so Setup resumes wherever it was left, on any device.
+function firstOpenStep() {
+  if (!useUser.getState().me.displayName) return 0;
+  return useContacts.getState().contacts.length === 0 ? 1 : 2;
+}
+
+export default function Setup() {
+  const { t } = useTranslation();
+  const [step, setStep] = useState(firstOpenStep);
+
+  useEffect(() => {
+    if (Platform.OS !== "android" || step === 0) return;
+    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+      setStep(step - 1);
+      return true;
+    });
+    return () => listener.remove();
+  }, [step]);
+
+  const Step = STEPS[step];
+  return (
+    <>
+      <Header
+        title={t("setup.step", { step: step + 1, steps: STEPS.length })}
+        onBack={step > 0 ? () => setStep(step - 1) : undefined}
+      />
+      <Step onDone={() => setStep(step + 1)} />
+    </>
+  );
+}
