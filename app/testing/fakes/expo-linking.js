@@ -1,0 +1,5 @@
+import { phone } from "../phone";
+
+export async function openSettings() {
+  phone.settingsOpened = true;
+}

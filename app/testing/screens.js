@@ -1,0 +1,17 @@
+/** Drives the whole app by its test IDs. Each step waits for its target. */
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+
+import App from "~/app";
+
+export const showApp = () => render(<App />);
+
+export const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
+
+export const type = async (testID, text) =>
+  fireEvent.changeText(await screen.findByTestId(testID), text);
+
+/** Waits until the element's text includes `text`, or matches it. */
+export const see = (testID, text = /.*/) =>
+  waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text, { exact: false }));
+
+export const gone = (testID) => waitFor(() => expect(screen.queryByTestId(testID)).toBeNull());

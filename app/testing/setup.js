@@ -1,0 +1,31 @@
+import { configure } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { phone, resetPhone } from "./phone";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// Answers from the real server arrive whenever they do, and so outside of any `act`.
+const logError = console.error;
+console.error = (message, ...rest) =>
+  /not wrapped in act/.test(message) || logError(message, ...rest);
+
+// React Navigation's stack still reads it.
+const logWarning = console.warn;
+console.warn = (message, ...rest) =>
+  /InteractionManager has been deprecated/.test(message) || logWarning(message, ...rest);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+Object.defineProperty(AppState, "currentState", { get: () => phone.appState });
+AppState.addEventListener = (_event, listener) => {
+  const { appStateListeners } = phone;
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+beforeEach(resetPhone);
+afterAll(resetPhone);
