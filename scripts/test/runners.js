@@ -9,7 +9,7 @@ const HUNG_AFTER_MS = 15 * 60_000;
 
 // A test must never reach the database or the mail server of whoever runs it.
 const OWNERS_SETTINGS =
-  /^(HOST|PORT|DATA_DIR|(TEST_)?DATABASE_URL|SERVER_SECRET|SMTP_URL|MAIL_FROM|PUBLIC_URL|TRUST_PROXY|EXPO_PUBLIC_.*|NODE_ENV)$/;
+  /^(HOST|PORT|DATA_DIR|(TEST_)?DATABASE_URL|SERVER_SECRET|SMTP_URL|MAIL_FROM|PUBLIC_URL|TRUST_PROXY|METRICS_PORT|EXPO_PUBLIC_.*|NODE_ENV)$/;
 
 async function runNode(args, { cwd, env }) {
   const inherited = Object.entries(process.env).filter(([name]) => !OWNERS_SETTINGS.test(name));
