@@ -1,4 +1,5 @@
 import { EventEmitter } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { createApp } from "./http/app.js";
 import { createMemoKey } from "./memos/memoKey.js";
@@ -7,12 +8,15 @@ import { recoverFromRestore } from "./operations/afterRestore.js";
 import { createMetrics, serveMetrics } from "./operations/metrics.js";
 import { startPruning } from "./operations/prune.js";
 import { startOutbox } from "./outbox/outbox.js";
-import { SetupError } from "./settings.js";
+import { blameOn } from "./settings.js";
 import { inviteTrialContacts } from "./trial/leaveTrial.js";
 import { createSandbox } from "./trial/sandbox.js";
 
+// A phone that has lost its signal never finishes its request, nor says goodbye on its socket.
+const WAIT_FOR_CLIENTS = 3000;
+
 const blame = (names) => (error) => {
-  throw error.syscall ? new SetupError(`${names} can't be listened on: ${error.message}`) : error;
+  throw error.syscall ? blameOn(`${names} can't be listened on`, error) : error;
 };
 
 /**
@@ -61,7 +65,8 @@ export async function startServer({ settings, database, keys, clock, mailer, log
 
   async function stop() {
     metricsServer?.close();
-    await app.close();
+    await Promise.race([app.close(), sleep(WAIT_FOR_CLIENTS, null, { ref: false })]);
+    app.server.closeAllConnections();
     await Promise.allSettled([...workers, pruning].map((worker) => worker.stop()));
     mailer.close();
     await database.close();

@@ -1,4 +1,4 @@
-import { isIP } from "node:net";
+import { isIP, isIPv4 } from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -10,7 +10,16 @@ const PROJECT_ROOT = fileURLToPath(new URL("../..", import.meta.url));
 /** Stops a command with one line for the operator, and no stack. */
 export class SetupError extends Error {}
 
-export const isLoopback = (host) => /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);
+/** Any error as one line that begins with what the operator has to look at. */
+export const blameOn = (culprit, error) =>
+  error instanceof SetupError
+    ? error
+    : new SetupError(`${culprit}: ${error.message || error.code}`);
+
+export const isLoopback = (host) =>
+  /^(localhost|::1|\[::1\])$/i.test(host) || (isIPv4(host) && host.startsWith("127."));
+
+export const isSecret = (text) => /^[\da-f]{64}$/i.test(text);
 
 const parseUrl = (text, protocols) => {
   const url = URL.canParse(text) ? new URL(text) : null;
@@ -26,12 +35,29 @@ function publicUrl(text) {
   return url.protocol === "https:" || isLoopback(url.hostname) ? url.origin : null;
 }
 
+function smtpUrl(text) {
+  const url = parseUrl(text, ["smtp:", "smtps:"]);
+  // A bare "/", "?" or "#" in the password would turn the user name into the host.
+  if (!url?.hostname || url.pathname.length > 1 || url.search || url.hash) return null;
+  try {
+    decodeURIComponent(`${url.username}:${url.password}`);
+    return url;
+  } catch {
+    return null;
+  }
+}
+
+function isProxy(item) {
+  const [, address, prefix = 1] = /^(.*?)(?:\/(\d+))?$/s.exec(item);
+  const bits = { 4: 32, 6: 128 }[isIP(address)];
+  return item === "loopback" || (Number(prefix) >= 1 && Number(prefix) <= bits);
+}
+
 function trustedProxies(text) {
   if (text === "false") return false;
   // Trusting every hop would let a client choose its own address, so "true" is the nearest one.
   const hops = text === "true" ? 1 : Number(text);
   if (Number.isInteger(hops) && hops >= 0) return (address, hop) => hop < hops;
-  const isProxy = (item) => item === "loopback" || isIP(item.replace(/\/\d{1,3}$/, ""));
   return splitList(text).every(isProxy) ? splitList(text) : null;
 }
 
@@ -42,10 +68,10 @@ const SETTINGS = {
   METRICS_PORT: ["a number from 0 to 65535", port],
   DATA_DIR: ["a folder", (text) => path.resolve(PROJECT_ROOT, text)],
   DATABASE_URL: ["a postgres:// address", matching(/^postgres(ql)?:\/\//)],
-  SERVER_SECRET: ["64 hex digits", matching(/^[\da-f]{64}$/i)],
+  SERVER_SECRET: ["64 hex digits", (text) => (isSecret(text) ? text : null)],
   SMTP_URL: [
-    "an smtp:// or smtps:// address, with any special characters of the password percent-encoded",
-    (text) => (parseUrl(text, ["smtp:", "smtps:"])?.hostname ? new URL(text) : null),
+    "smtp://user:password@host:port or smtps://…, with special characters percent-encoded",
+    smtpUrl,
   ],
   MAIL_FROM: [
     'an email address, alone or as "Name <address>"',

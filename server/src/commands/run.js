@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import { SetupError } from "../settings.js";
 
 const SHUTDOWN_DEADLINE = 25_000;
@@ -12,6 +14,10 @@ export async function run(command) {
     process.exit(1);
   }
 }
+
+/** The file named on the command line, if any. npm runs scripts in the project's root, not where the user is. */
+export const fileArgument = () =>
+  process.argv[2] && path.resolve(process.env.INIT_CWD ?? ".", process.argv[2]);
 
 export function serveUntilSignalled({ url, stop }, ...notes) {
   let stopping = false;

@@ -20,8 +20,11 @@ await run(async () => {
     mailer,
     log,
   });
-  const notes = settings.trialMode
-    ? [`Trial mode: no email leaves this computer. Read it at ${server.url}/inbox`]
-    : [];
+  const notes = [];
+  if (settings.trialMode) {
+    notes.push(`Trial mode: no email leaves this computer. Read it at ${server.url}/inbox`);
+  } else if (!settings.publicUrl) {
+    notes.push("PUBLIC_URL is not set: the links in emails open on this computer only.");
+  }
   serveUntilSignalled(server, ...notes);
 });

@@ -4,7 +4,11 @@ import path from "node:path";
 
 import Database from "better-sqlite3";
 
-import { SetupError } from "../settings.js";
+import { isSecret, SetupError } from "../settings.js";
+
+const OWNER_ONLY = 0o600;
+
+const secretFile = (dataDir) => path.join(dataDir, "secret");
 
 export const databaseFile = (dataDir) => path.join(dataDir, "safety.sqlite");
 
@@ -25,16 +29,27 @@ export function lockDataFolder(dataDir) {
   }
 }
 
-/** The secret that is kept in the folder. One is made only while there is no data to open. */
-export function folderSecret(dataDir) {
-  const file = path.join(dataDir, "secret");
-  if (!fs.existsSync(file)) {
-    if (fs.existsSync(databaseFile(dataDir))) {
-      throw new SetupError(
-        `SERVER_SECRET is not set and ${file} is missing: the data needs its secret.`,
-      );
-    }
-    fs.writeFileSync(file, `${randomBytes(32).toString("hex")}\n`, { mode: 0o600, flush: true });
+/** The secret of data that exists: the setting's, or else the one kept in the folder. */
+export function knownSecret({ dataDir, secret }) {
+  if (secret) return secret;
+  const file = secretFile(dataDir);
+  const kept = fs.existsSync(file) ? fs.readFileSync(file, "utf8").trim() : "";
+  if (isSecret(kept)) return kept;
+  throw new SetupError(
+    `SERVER_SECRET is not set and ${file} is missing or damaged: the data needs its secret.`,
+  );
+}
+
+/** Makes a secret and an empty database in a new folder, and keeps the database from other users. */
+export function prepareDataFolder({ dataDir, secret }) {
+  const [database, kept] = [databaseFile(dataDir), secretFile(dataDir)];
+  if (!secret && !fs.existsSync(database) && !fs.existsSync(kept)) {
+    // Renamed into place, so that a crash leaves no half of a secret.
+    const text = `${randomBytes(32).toString("hex")}\n`;
+    fs.writeFileSync(`${kept}.new`, text, { mode: OWNER_ONLY, flush: true });
+    fs.renameSync(`${kept}.new`, kept);
   }
-  return fs.readFileSync(file, "utf8").trim();
+  fs.appendFileSync(database, "");
+  // SQLite gives its other files the mode of this one, which may have been copied in by hand.
+  fs.chmodSync(database, OWNER_ONLY);
 }

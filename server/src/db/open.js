@@ -1,8 +1,8 @@
 import { Migrator } from "kysely";
 
 import { deriveKeys } from "../keys.js";
-import { SetupError } from "../settings.js";
-import { databaseFile, folderSecret, lockDataFolder } from "./dataFolder.js";
+import { blameOn, SetupError } from "../settings.js";
+import { databaseFile, knownSecret, lockDataFolder, prepareDataFolder } from "./dataFolder.js";
 import { readFact, recordFact } from "./facts.js";
 import { initial } from "./migrations/001-initial.js";
 
@@ -22,35 +22,52 @@ async function migrate(database) {
   if (error) throw error;
 }
 
+export async function checkSecret(db, secret) {
+  if ((await readFact(db, "secretFingerprint")) !== deriveKeys(secret).fingerprint) {
+    throw new SetupError("SERVER_SECRET is not the secret that this database was made with.");
+  }
+}
+
 /** Brings an open database up to date, and checks that `secret` is the one that it was made with. */
 export async function prepareDatabase(database, secret) {
   const keys = deriveKeys(secret);
   await migrate(database);
   await recordFact(database.db, "secretFingerprint", keys.fingerprint);
-  if ((await readFact(database.db, "secretFingerprint")) !== keys.fingerprint) {
-    throw new SetupError("SERVER_SECRET is not the secret that this database was made with.");
-  }
+  await checkSecret(database.db, secret);
   return { database, keys };
 }
 
 async function connectToPostgres({ databaseUrl, secret }, log) {
   const { openPostgres, currentSchema } = await import("./postgres.js");
   const database = openPostgres(databaseUrl, log);
-  const schema = await currentSchema(database.db).catch((error) => {
-    throw new SetupError(`DATABASE_URL can't be opened: ${error.message || error.code}`);
-  });
-  return prepareDatabase({ ...database, schema }, secret);
+  try {
+    return await prepareDatabase({ ...database, schema: await currentSchema(database.db) }, secret);
+  } catch (error) {
+    await database.close();
+    throw blameOn("DATABASE_URL can't be opened", error);
+  }
 }
 
-async function openDataFolder({ dataDir, secret }) {
+async function openDataFolder(settings) {
+  const { dataDir } = settings;
   const { openSqlite } = await import("./sqlite.js");
   const unlock = lockDataFolder(dataDir);
-  const knownSecret = secret ?? folderSecret(dataDir);
-  const database = openSqlite(databaseFile(dataDir));
-  const close = () => database.close().finally(unlock);
-  return prepareDatabase({ ...database, close }, knownSecret);
+  let database;
+  async function close() {
+    await database?.close();
+    unlock();
+  }
+  try {
+    prepareDataFolder(settings);
+    const secret = knownSecret(settings);
+    database = openSqlite(databaseFile(dataDir));
+    return await prepareDatabase({ ...database, close }, secret);
+  } catch (error) {
+    await close();
+    throw blameOn(`DATA_DIR ${dataDir} can't be opened`, error);
+  }
 }
 
-/** `{ database, keys }` as the settings say. Only the driver in use is loaded, to save memory. */
+/** `{ database, keys }` as the settings say. The PostgreSQL driver is loaded only when in use. */
 export const openStorage = (settings, log) =>
   settings.databaseUrl ? connectToPostgres(settings, log) : openDataFolder(settings);

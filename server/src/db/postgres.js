@@ -11,7 +11,9 @@ export function openPostgres(connectionString, log) {
   const options = {
     connectionString,
     types,
+    // Notices a database that vanished without closing the line. The system would wait two hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 5000,
     // Frees the rows that a frozen server has locked.
     idle_in_transaction_session_timeout: 10_000,

@@ -3,6 +3,9 @@ import { EventEmitter } from "node:events";
 import Database from "better-sqlite3";
 import { Kysely, sql, SqliteAdapter, SqliteDialect } from "kysely";
 
+// Waiting blocks the whole process, and `scrub` would wait for as long as a backup is being read.
+const BUSY_TIMEOUT = 100;
+
 // One connection runs one transaction at a time, so the row locks that PostgreSQL needs can go.
 const withoutRowLocks = {
   transformQuery: ({ node }) => (node.endModifiers ? { ...node, endModifiers: undefined } : node),
@@ -17,7 +20,7 @@ class TransactionalDialect extends SqliteDialect {
 }
 
 export function openSqlite(file) {
-  const connection = new Database(file);
+  const connection = new Database(file, { timeout: BUSY_TIMEOUT });
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
