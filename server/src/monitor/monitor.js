@@ -1,4 +1,4 @@
-import { MINUTE } from "@living-alone/rules/time";
+import { SECOND } from "@living-alone/rules/time";
 import { advance } from "@living-alone/rules/timers";
 
 import { updateRows } from "../db/rows.js";
@@ -8,7 +8,8 @@ import { applyChanges } from "./applyChanges.js";
 
 // Small enough that the first emails leave, and requests are served, while a burst is worked through.
 const BATCH_SIZE = 100;
-const RETRY_BAD_ROW_AFTER = MINUTE;
+// Short, since a passing fault of the database can look like a bad row.
+const RETRY_BAD_ROW_AFTER = 10 * SECOND;
 const WAIT_FOR_LOCKED_ROWS = 20;
 
 const dueUsers = ({ db }, now) =>

@@ -3,103 +3,107 @@ import { randomUUID } from "node:crypto";
 import { SECOND } from "@living-alone/rules/time";
 
 import { insertRows, updateRows } from "../db/rows.js";
+import { isolatingFailures } from "../lib/batch.js";
 import { pluck } from "../lib/collections.js";
 import { newLink } from "../pages/links.js";
 import { transact } from "../work.js";
 import { loadFacts } from "./facts.js";
 import { WRITERS } from "./letters.js";
 import { dataOf } from "./queue.js";
-import { dropRows } from "./settle.js";
-import { raisesAlarm } from "./templates.js";
+import { countAlarms, dropRows, stillHeld } from "./settle.js";
 
 // Leases tell a live sender from a dead one, so they run on the real time whatever the clock says.
 export const LEASE = 20 * SECOND;
 
-/** The due rows that nobody is sending, one at a time for a contact so that their mail keeps its order. */
-async function freeRows({ db, now }, lane, limit) {
+/**
+ * The due rows that nobody is sending. A contact's mail keeps its order, across servers too: a row
+ * waits while another to them is being sent or is ahead of it.
+ */
+function freeRows({ db, now }, lane, limit) {
   const realNow = Date.now();
-  const rows = await db
+  const place = (eb, table) => eb.refTuple(`${table}.dueAt`, `${table}.id`);
+  const blockers = (eb) =>
+    eb
+      .selectFrom("outbox as other")
+      .select("other.id")
+      .whereRef("other.contactId", "=", "outbox.contactId")
+      // Inside the "or", the lane can't tempt the planner away from the index on the contact.
+      .where((eb) => {
+        const inLane = (test) => eb.and([eb("other.lane", "=", lane), test]);
+        return eb.or([
+          inLane(eb("other.leasedUntil", ">=", realNow)),
+          inLane(eb(place(eb, "other"), "<", place(eb, "outbox"))),
+        ]);
+      });
+  return db
     .selectFrom("outbox")
     .selectAll()
     .where("lane", "=", lane)
     .where("dueAt", "<=", now)
     .where((eb) => eb.or([eb("leasedUntil", "is", null), eb("leasedUntil", "<", realNow)]))
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom("outbox as sending")
-            .select("sending.id")
-            .whereRef("sending.contactId", "=", "outbox.contactId")
-            .whereRef("sending.lane", "=", "outbox.lane")
-            .where("sending.leasedUntil", ">=", realNow),
-        ),
-      ),
-    )
+    .where((eb) => eb.not(eb.exists(blockers(eb))))
     .orderBy("dueAt")
     .limit(limit)
     .forUpdate()
     .skipLocked()
     .execute();
-  const taken = new Set();
-  return rows.filter(
-    ({ id, contactId }) => !taken.has(contactId ?? id) && taken.add(contactId ?? id),
-  );
 }
 
-/** `{ row, content }`, `{ row, error }` for a row that can't be read, or null for one not wanted. */
-function write(work, row, facts, links) {
-  if (row.withdrawn || row.giveUpAt < work.now) return null;
-  const link = (kind) => {
-    const { url, linkRow } = newLink(work, kind, facts);
-    links.push(linkRow);
-    return url;
-  };
-  try {
+/** `{ row, content, links }` for each row. One that is no longer wanted gets no content. */
+async function writeLetters(work, rows) {
+  const factsOf = await loadFacts(work, rows);
+  return rows.map((row) => {
+    if (row.withdrawn || row.giveUpAt < work.now) return { row };
+    const facts = factsOf(row);
+    const links = [];
+    const link = (kind) => {
+      const { url, linkRow } = newLink(work, kind, facts);
+      links.push(linkRow);
+      return url;
+    };
     const content = WRITERS[row.template]({ ...facts, data: dataOf(work, row), link });
-    return content && { row, content };
-  } catch (error) {
-    return { row, error };
-  }
+    return { row, content, links };
+  });
 }
 
-/** Leases up to `limit` rows of a lane. Gives their letters, and how many rows were looked at. */
+/**
+ * Leases up to `limit` rows of a lane. Gives their letters, and how many rows were looked at. The
+ * letter of a row that can't be read has an `error` in place of its content.
+ */
 export const claimLetters = (services, lane, limit) =>
   transact(services, async (work) => {
     const { db } = work;
     const rows = await freeRows(work, lane, limit);
     if (rows.length === 0) return { letters: [], seen: 0 };
 
-    const factsOf = await loadFacts(work, rows);
-    const links = [];
-    const written = rows.map((row) => write(work, row, factsOf(row), links));
-    await dropRows(
-      work,
-      rows.filter((row, index) => !written[index]),
-    );
-
+    const written = await isolatingFailures(rows, (some) => writeLetters(work, some));
     const lease = { leaseId: randomUUID(), leasedUntil: Date.now() + LEASE };
-    const letters = written.filter(Boolean).map((letter) => ({ ...letter, ...lease }));
-    const leased = pluck(letters, "row");
-    await updateRows(db, "outbox", pluck(leased, "id"), lease);
-    await insertRows(db, "links", links);
+    const [letters, unwanted] = [[], []];
+    for (const [index, letter] of written.entries()) {
+      if (letter instanceof Error) letters.push({ row: rows[index], error: letter, ...lease });
+      else if (letter.content) letters.push({ ...letter, ...lease });
+      else unwanted.push(letter.row);
+    }
+    await dropRows(work, unwanted);
+    await updateRows(db, "outbox", pluck(pluck(letters, "row"), "id"), lease);
+    await insertRows(db, "links", pluck(letters, "links").flat());
     // Counted before sending, so that "resolved" follows even an alert whose sender died.
-    await updateRows(db, "recipients", pluck(leased.filter(raisesAlarm), "recipientId"), (eb) => ({
-      mayHaveReached: eb("mayHaveReached", "+", 1),
-    }));
+    await countAlarms(work, pluck(letters, "row"), +1);
     return { letters, seen: rows.length };
   });
 
 export async function renewLeases({ db }, letters) {
   if (letters.length === 0) return;
   const leasedUntil = Date.now() + LEASE;
-  await db
+  const renewed = await db
     .updateTable("outbox")
     .set({ leasedUntil })
-    .where("id", "in", pluck(pluck(letters, "row"), "id"))
-    .where("leaseId", "in", pluck(letters, "leaseId"))
+    .where(stillHeld(letters))
+    .returning("id")
     .execute();
-  for (const letter of letters) letter.leasedUntil = leasedUntil;
+  for (const letter of letters) {
+    if (renewed.some(({ id }) => id === letter.row.id)) letter.leasedUntil = leasedUntil;
+  }
 }
 
 /** For a server that knows itself the only one: whoever held a lease is dead. */

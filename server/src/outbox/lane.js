@@ -27,7 +27,8 @@ export function startLane(services, { lane, connections, givesWay }) {
   let unrecorded = [];
   let stopping = false;
 
-  const finish = (letter, outcome, error) => unrecorded.push({ ...letter, outcome, error });
+  const finish = (letter, outcome, error) =>
+    unrecorded.push({ ...letter, outcome, error, finishedAt: Date.now() });
   const leaseRunsLow = ({ leasedUntil }) => leasedUntil - Date.now() < LEASE / 2;
   const isStale = (letter) =>
     performance.now() - letter.claimedAt > FRESH_FOR || leaseRunsLow(letter);

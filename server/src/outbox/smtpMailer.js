@@ -9,7 +9,7 @@ const isInDoubt = ({ code, responseCode, syscall, message }) =>
   ["ESOCKET", "ECONNECTION", "ETIMEDOUT"].includes(code) &&
   !responseCode &&
   syscall !== "connect" &&
-  !/^(Connection timeout|Greeting never received)/.test(message);
+  !/^(Connection timeout|Greeting never received|Reached maximum number of retries)/.test(message);
 
 export function smtpOptions(smtpUrl) {
   const local = isLoopback(smtpUrl.hostname);
@@ -28,8 +28,8 @@ export function smtpOptions(smtpUrl) {
     pool: true,
     maxConnections: Object.values(LANES).reduce((sum, share) => sum + share),
     maxMessages: 1000,
-    // The outbox does the retrying, and checks first that the email is still wanted.
-    maxRequeues: 0,
+    // For a pooled connection that closed before the message began. The outbox retries all else.
+    maxRequeues: 2,
     dnsTimeout: 5000,
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
@@ -45,13 +45,14 @@ export function smtpOptions(smtpUrl) {
  */
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
   const transport = createTransport(smtpOptions(smtpUrl));
-  const domain = tidyEmail(mailFrom).split("@")[1];
+  const from = { name: /^"?(.*?)"?\s*</.exec(mailFrom)?.[1] ?? "", address: tidyEmail(mailFrom) };
+  const domain = from.address.split("@")[1];
 
   return {
     async send({ id, to, kind, subject, text, html }) {
       try {
         await transport.sendMail({
-          from: mailFrom,
+          from,
           to: { address: to },
           // The same on every attempt, so that mail programs fold a repeat into the first.
           messageId: `<${id}@${domain}>`,
