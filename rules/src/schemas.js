@@ -69,7 +69,8 @@ export const memoEnvelopeSchema = object(
     keyId: line(64),
     ephemeralKey: formatted("byte"),
     iv: formatted("byte"),
-    ciphertext: formatted("byte"),
+    // Room for the longest memo with every character escaped, and none for padding.
+    ciphertext: { ...formatted("byte"), maxLength: 200_000 },
     contactIds: nullable(list(uuid, MAX_CONTACTS)),
   },
   ["keyId", "ephemeralKey", "iv", "ciphertext"],

@@ -27,14 +27,18 @@ const toHalfWidth = (text) =>
     .replace(/[\u2010-\u2015\u2212]/g, "-");
 
 export function tidyEmail(text) {
-  const typed = toHalfWidth(text).toLowerCase();
-  const address = /^[^<>@]*<([^<>]*)>$/.exec(typed)?.[1] ?? typed;
+  const typed = toHalfWidth(text)
+    .toLowerCase()
+    .replace(/[.,;、]$/, "");
+  // Mail programs copy "Name <address>". A name that is another address means a list of two.
+  const [, name, inBrackets] = /^([^<>]*)<([^<>]*)>$/.exec(typed) ?? [];
+  const isOne = inBrackets && !name.replace(inBrackets, "").includes("@");
+  const address = isOne ? inBrackets : typed;
   return address
     .replace(/^mailto:/, "")
     .split(/([@.])/)
     .map((part) => part.trim())
-    .join("")
-    .replace(/[.,;、]$/, "");
+    .join("");
 }
 
 export const tidyCode = (text) => toHalfWidth(text).replace(/[\s.-]/g, "");

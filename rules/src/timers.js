@@ -168,7 +168,10 @@ const resolving = (watch, details) =>
 export function checkIn(before, { at, tappedAt = at }, now) {
   if (before.lastCheckInAt !== null && at <= before.lastCheckInAt) return unchanged(before);
   const watch = endExpiredPause(before, now);
-  if (watch.state === "paused") return stepTo(watch, { lastCheckInAt: at });
+  // A tap from before the end of a pause is recorded, but the timers run from that end.
+  if (watch.state === "paused" || (watch.lastCheckInAt !== null && at < cycleStart(watch))) {
+    return stepTo(watch, { lastCheckInAt: at });
+  }
   const reset = stepTo(
     watch,
     { ...FRESH_CYCLE, state: "safe", lastCheckInAt: at },
