@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
 import { composeEmail } from "../server/src/emails/index.js";
-import { samples } from "../server/src/locales/samples.js";
+import { samples } from "../server/testing/samples.js";
 import * as views from "../server/src/pages/views/index.js";
 import { assertAccessible } from "./support/axe.js";
 import { launchBrowser, PHONE } from "./support/browser.js";

@@ -31,7 +31,9 @@ export const LIMITS = {
   declines: { most: 0, per: 30 * DAY },
 };
 
-const usageId = ({ keys }, name, subject) => keys.hash(`usage/${name}/${subject}`);
+/** A limit's subject is `{ userId?, email?, network? }`. Counts with a `userId` go with the account. */
+const usageId = ({ keys }, name, { userId, email, network }) =>
+  keys.hash(JSON.stringify(["usage", name, userId, email, network]));
 
 /** Counts one use. Gives the count, and how long until the limit lifts if it is now exceeded. */
 export async function countUse(work, name, subject) {
@@ -41,7 +43,12 @@ export async function countUse(work, name, subject) {
     eb.case().when("usage.expiresAt", ">", now).then(running).else(eb.ref(fresh)).end();
   const { count, expiresAt } = await db
     .insertInto("usage")
-    .values({ id: usageId(work, name, subject), count: 1, expiresAt: now + per })
+    .values({
+      id: usageId(work, name, subject),
+      userId: subject.userId,
+      count: 1,
+      expiresAt: now + per,
+    })
     .onConflict((conflict) =>
       conflict.column("id").doUpdateSet((eb) => ({
         count: whileRunning(eb, eb("usage.count", "+", 1), "excluded.count"),
@@ -77,6 +84,3 @@ export const forgetUses = (work, name, subject) =>
     .deleteFrom("usage")
     .where("id", "=", usageId(work, name, subject))
     .execute();
-
-/** The subject of a limit on what one account sends to one address. */
-export const accountAndAddress = ({ userId, email }) => `${userId}/${email}`;

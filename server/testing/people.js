@@ -9,6 +9,8 @@ export function peopleOf(server) {
 
   const press = (url, action) => server.call("POST", url, { form: { action } });
 
+  const open = (url) => server.call("GET", url);
+
   async function addContact(user, { email, confirmed = true, ...fields }) {
     const added = await user.call("POST", "/contacts", {
       name: email.split("@")[0],
@@ -29,15 +31,22 @@ export function peopleOf(server) {
     };
   }
 
+  /** One way into an account: a device's token, or a voice or NFC token. */
+  function holderOf(token) {
+    const call = (method, route, body) => server.call(method, route, { token, body });
+    return {
+      token,
+      call,
+      get: async (route) => (await call("GET", route)).body,
+      checkIn: (fields) => call("POST", "/checkins", { source: "button", ...fields }),
+    };
+  }
+
   /** Signs a user up, with a 6 h window unless told otherwise. They have not checked in yet. */
   async function signUp(email = "mei@example.com", settings = {}) {
-    const token = await server.signIn(email);
     const user = {
       email,
-      token,
-      call: (method, route, body) => server.call(method, route, { token, body }),
-      get: async (route) => (await user.call("GET", route)).body,
-      checkIn: (fields) => user.call("POST", "/checkins", { source: "button", ...fields }),
+      ...holderOf(await server.signIn(email)),
       addContact: (fields) => addContact(user, fields),
       mail: (kind) => mailTo(email, kind),
     };
@@ -57,5 +66,17 @@ export function peopleOf(server) {
     return { user, contact };
   }
 
-  return { signUp, watchedUser, mailTo, press };
+  return { signUp, watchedUser, holderOf, mailTo, open, press };
+}
+
+/** An answer as "status code", such as "409 tooManyContacts", or as its status if it is no error. */
+export const outcomeOf = ({ status, body }) =>
+  body.error ? `${status} ${body.error.code}` : status;
+
+/** Sends `count` requests at once, and counts each outcome. */
+export async function atOnce(count, send) {
+  const answers = await Promise.all(Array.from({ length: count }, (_, index) => send(index)));
+  const counts = {};
+  for (const outcome of answers.map(outcomeOf)) counts[outcome] = (counts[outcome] ?? 0) + 1;
+  return counts;
 }

@@ -1,6 +1,6 @@
 import { HOUR } from "@living-alone/rules/time";
 
-import { mayBeWorried } from "../alerts/recipients.js";
+import { worriedAmong } from "../alerts/recipients.js";
 import { selectRows } from "../db/rows.js";
 import { pluck } from "../lib/collections.js";
 import { queueMail } from "../outbox/queue.js";
@@ -22,12 +22,12 @@ export async function deleteAccount(work, user) {
     unsent.filter(({ template }) => template === "resolved"),
     "recipientId",
   );
-  const worried = (await selectRows(db, "recipients", "userId", [user.id]))
-    .filter(({ id, alertId }) => alertId === user.alertId || owedResolved.includes(id))
-    .filter(mayBeWorried);
+  const awaitingWord = (await selectRows(db, "recipients", "userId", [user.id])).filter(
+    ({ id, alertId }) => alertId === user.alertId || owedResolved.includes(id),
+  );
 
   const { name, email } = personOf(user);
-  for (const recipient of new Map(worried.map((each) => [each.email, each])).values()) {
+  for (const recipient of worriedAmong(awaitingWord)) {
     const inFlight = unsent.find((row) => row.contactId === recipient.contactId && row.leasedUntil);
     queueMail(work, {
       template: "ended",

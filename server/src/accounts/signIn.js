@@ -15,11 +15,11 @@ const findByEmail = ({ db }, email) =>
   db.selectFrom("users").select(["id", "locale"]).where("email", "=", email).executeTakeFirst();
 
 async function spendCode(work, email, network) {
-  await spend(work, "codesPerNetwork", network);
-  const { count } = await countUse(work, "codesPerAddress", email);
+  await spend(work, "codesPerNetwork", { network });
+  const { count } = await countUse(work, "codesPerAddress", { email });
   const { most } = LIMITS.codesPerAddress;
-  await spend(work, count > most ? "slowCodePace" : "codePace", email);
-  if (count === most) await countUse(work, "slowCodePace", email);
+  await spend(work, count > most ? "slowCodePace" : "codePace", { email });
+  if (count === most) await countUse(work, "slowCodePace", { email });
 }
 
 export async function sendCode(work, { email, locale, network }) {

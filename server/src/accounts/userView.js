@@ -2,7 +2,7 @@ import { ACHIEVEMENT_CODES, energyOn } from "@living-alone/rules/energy";
 import { nullable, object } from "@living-alone/rules/fields";
 import { localDate, toIso } from "@living-alone/rules/time";
 
-import { recipientsOf } from "../alerts/recipients.js";
+import { isHandling, recipientsOf } from "../alerts/recipients.js";
 import { integer, listOf, maybeText, maybeTime, text, time } from "../http/schemas.js";
 
 const edge = object({ at: integer, timeZone: text });
@@ -47,11 +47,9 @@ async function alertView(services, user) {
   if (!user.alertId) return null;
   const recipients = await recipientsOf(services, [user.alertId]);
   return {
-    contacts: recipients.map(({ contactId, name, told, handledAt, handledDuring }) => ({
-      contactId,
-      name,
-      told,
-      handledAt: handledDuring === user.state ? toIso(handledAt) : null,
+    contacts: recipients.map((recipient) => ({
+      ...recipient,
+      handledAt: isHandling(recipient, user) ? toIso(recipient.handledAt) : null,
     })),
   };
 }

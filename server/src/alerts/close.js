@@ -2,7 +2,7 @@ import { updateRows } from "../db/rows.js";
 import { pluck } from "../lib/collections.js";
 import { queueMail, withdrawMail } from "../outbox/queue.js";
 import { releaseAlertLinks } from "../pages/links.js";
-import { addressedTo, mayBeWorried, recipientsOf } from "./recipients.js";
+import { addressedTo, recipientsOf, worriedAmong } from "./recipients.js";
 
 /** Carries out `resolved` steps, and clears each user's `alertId`. */
 export async function closeAlerts(work, steps) {
@@ -15,7 +15,7 @@ export async function closeAlerts(work, steps) {
     templates: ["warning", "emergency", "handling", "contactsAlerted"],
   });
   const recipients = await recipientsOf(work, pluck(users, "alertId"));
-  for (const recipient of recipients.filter(mayBeWorried)) {
+  for (const recipient of worriedAmong(recipients)) {
     queueMail(work, { ...addressedTo(recipient), template: "resolved" });
   }
   await releaseAlertLinks(work, userIds);

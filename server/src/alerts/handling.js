@@ -1,12 +1,12 @@
 import { updateRows } from "../db/rows.js";
 import { queueMail } from "../outbox/queue.js";
-import { addressedTo, isRecipient, recipientsOf } from "./recipients.js";
+import { addressedTo, isHandling, isRecipient, recipientsOf } from "./recipients.js";
 
 /** "I'm handling this". It counts once during the warning, and once more during the emergency. */
 export async function takeInHand(work, user, contact) {
   const recipients = await recipientsOf(work, [user.alertId]);
   const handler = recipients.find((recipient) => isRecipient(recipient, contact));
-  if (handler.handledDuring === user.state) return;
+  if (isHandling(handler, user)) return;
   await updateRows(work.db, "recipients", [handler.id], {
     handledAt: work.now,
     handledDuring: user.state,

@@ -5,7 +5,7 @@ import { alertKindFor, contactsToAlert, isVerified } from "@living-alone/rules/r
 import { insertRows, selectRows, updateRows } from "../db/rows.js";
 import { groupBy, pluck } from "../lib/collections.js";
 import { queueMail, withdrawMail } from "../outbox/queue.js";
-import { accountAndAddress, countUse } from "../usage.js";
+import { countUse } from "../usage.js";
 import { addressedTo, isRecipient, newRecipient, recipientsOf } from "./recipients.js";
 
 /**
@@ -22,7 +22,7 @@ export async function alertContacts(work, targets, recipients) {
     // Nobody has agreed to mail at an unverified address. Past the limit it is put off, not lost.
     const { wait } = isVerified(contact)
       ? { wait: 0 }
-      : await countUse(work, "unverifiedMail", accountAndAddress(contact));
+      : await countUse(work, "unverifiedMail", contact);
     const template = alertKindFor(contact, user.state);
     queueMail(work, {
       ...addressedTo(recipient),

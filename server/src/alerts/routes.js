@@ -17,7 +17,7 @@ import {
 } from "../http/schemas.js";
 import { queueMail } from "../outbox/queue.js";
 import { heldReminderAt } from "../push/reminders.js";
-import { accountAndAddress, spend } from "../usage.js";
+import { spend } from "../usage.js";
 
 const tags = ["Alerts"];
 const PAGE_SIZE = 200;
@@ -26,9 +26,9 @@ async function sendTestAlert(work, user) {
   const contacts = (await contactsOf(work, user.id)).filter(takesMail);
   if (contacts.length === 0)
     throw new Refusal(409, "noContacts", "There is no contact to send a test to.");
-  await spend(work, "tests", user.id);
+  await spend(work, "tests", { userId: user.id });
   for (const contact of contacts) {
-    if (!isVerified(contact)) await spend(work, "unverifiedMail", accountAndAddress(contact));
+    if (!isVerified(contact)) await spend(work, "unverifiedMail", contact);
     queueMail(work, {
       template: "test",
       userId: user.id,

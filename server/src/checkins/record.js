@@ -43,7 +43,8 @@ async function progressWith(work, user, row, unsaved) {
 /** Takes one user's check-ins in turn. Gives the change to them, the new rows, and each one's record. */
 async function admit(work, before, checkIns, relatives) {
   let user = before;
-  const [steps, rows, records] = [[], [], []];
+  let newest = null;
+  const [rows, records] = [[], []];
   for (const { clientId, ...checkIn } of checkIns) {
     const known = [...relatives, ...rows];
     let row = known.find(({ id }) => id === clientId);
@@ -56,14 +57,15 @@ async function admit(work, before, checkIns, relatives) {
       const cursor = mergedInto ? null : user.checkInCount + 1;
       row = { ...checkIn, id: clientId ?? randomUUID(), cursor, mergedInto };
       const progress = JSON.stringify(await progressWith(work, user, row, rows));
-      const change = applyToTimers(user, row, work.now);
-      user = { ...change.watch, progress, checkInCount: cursor ?? user.checkInCount };
-      steps.push(...change.steps);
+      user = { ...user, progress, checkInCount: cursor ?? user.checkInCount };
+      if (!newest || (row.at - newest.at || row.tappedAt - newest.tappedAt) > 0) newest = row;
       if (clientId || !mergedInto) rows.push(row);
     }
     records.push(known.find(({ id }) => id === row.mergedInto) ?? row);
   }
-  return { watch: user, steps, rows, records };
+  // Only the newest moves the timers, or an older one's reminder would outlive its cycle.
+  const change = newest ? applyToTimers(user, newest, work.now) : { watch: user, steps: [] };
+  return { ...change, rows, records };
 }
 
 /**

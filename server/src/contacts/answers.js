@@ -3,7 +3,7 @@ import { alertContacts } from "../alerts/raise.js";
 import { isRecipient, recipientsOf } from "../alerts/recipients.js";
 import { updateRows } from "../db/rows.js";
 import { queueMail, withdrawMail } from "../outbox/queue.js";
-import { accountAndAddress, countUse, forgetUses } from "../usage.js";
+import { countUse, forgetUses } from "../usage.js";
 import { eraseUnsharedMedical, trialMark } from "./contacts.js";
 
 async function recordAnswer(work, contact, status, template) {
@@ -13,23 +13,23 @@ async function recordAnswer(work, contact, status, template) {
   await db
     .updateTable("recipients")
     .set({ declined: Number(status === "declined") })
-    .where((eb) => eb.and({ userId, contactId: id, email }))
+    .where((eb) => eb.and({ userId, email }))
     .execute();
   // The limit stops a contact who keeps changing their answer from flooding the user.
-  const { wait } = await countUse(work, "notices", accountAndAddress(contact));
+  const { wait } = await countUse(work, "notices", contact);
   if (wait === 0) queueMail(work, { template, userId, data: { contact: { name, email } } });
 }
 
 export async function confirm(work, user, contact) {
   if (contact.status === "verified") return;
   await recordAnswer(work, contact, "verified", "contactConfirmed");
-  await forgetUses(work, "declines", accountAndAddress(contact));
+  await forgetUses(work, "declines", contact);
   if (!user.alertId) return;
 
   const recipients = await recipientsOf(work, [user.alertId]);
-  const knowsAlready = recipients.some(
-    (each) => isRecipient(each, contact) && each.told === user.state,
-  );
+  // In an emergency the email always goes: a link from an earlier one may have been killed since.
+  const knowsAlready =
+    user.state === "warning" && recipients.some((each) => isRecipient(each, contact) && each.told);
   if (!knowsAlready)
     await alertContacts(work, [{ user, contact: { ...contact, status: "verified" } }], recipients);
 }
@@ -38,6 +38,6 @@ export async function decline(work, user, contact) {
   if (contact.status === "declined") return;
   await withdrawMail(work, { contactIds: [contact.id] });
   await recordAnswer(work, contact, "declined", "contactDeclined");
-  await countUse(work, "declines", accountAndAddress(contact));
+  await countUse(work, "declines", contact);
   await eraseUnsharedMedical(work, user.id);
 }

@@ -8,7 +8,7 @@ import { notFound, Refusal, refuseField } from "../http/errors.js";
 import { eraseMedical } from "../medical/profiles.js";
 import { queueMail, withdrawMail } from "../outbox/queue.js";
 import { killLinks } from "../pages/links.js";
-import { accountAndAddress, isCounted, spend } from "../usage.js";
+import { isCounted, spend } from "../usage.js";
 
 export const contactsOf = ({ db }, userId) =>
   db.selectFrom("contacts").selectAll().where("userId", "=", userId).orderBy("position").execute();
@@ -34,8 +34,8 @@ export async function queueInvitation(work, contact) {
 }
 
 async function invite(work, contact) {
-  await spend(work, "invitations", contact.userId);
-  await spend(work, "unverifiedMail", accountAndAddress(contact));
+  await spend(work, "invitations", { userId: contact.userId });
+  await spend(work, "unverifiedMail", contact);
   await queueInvitation(work, contact);
 }
 
@@ -51,7 +51,7 @@ async function requireNewAddress(work, userId, email) {
     throw refuseField(409, "email", "duplicateContact");
   }
   // Deleting a contact who declined, and adding them again, is no way around their answer.
-  if (await isCounted(work, "declines", accountAndAddress({ userId, email }))) {
+  if (await isCounted(work, "declines", { userId, email })) {
     throw refuseField(409, "email", "contactDeclined");
   }
 }

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { LOCALES } from "@living-alone/rules/limits";
 import escapeHtml from "escape-html";
 
-import { samples } from "../locales/samples.js";
+import { samples } from "../../testing/samples.js";
 import { composeEmail } from "./index.js";
 
 const { emails } = samples();

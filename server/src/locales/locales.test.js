@@ -7,7 +7,7 @@ import { DAY, HOUR, MINUTE } from "@living-alone/rules/time";
 import moment from "moment-timezone";
 
 import { wordsFor } from "./index.js";
-import { NOW } from "./samples.js";
+import { NOW } from "../../testing/samples.js";
 import { timesFor } from "./times.js";
 
 const shapeOf = (words) =>

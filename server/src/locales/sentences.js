@@ -12,7 +12,8 @@ export const withWords = (model) => ({
 });
 
 /** A name alone could be anyone's, so a stranger is shown the address too. */
-export const identity = (words, { name, email }) => words.withAddress(name, email);
+export const identity = (words, { name, email }) =>
+  name === email ? email : words.withAddress(name, email);
 
 export const silence = ({ words, times, person, now }) =>
   words.alert.silent(person.name, times.span(now - person.lastCheckInAt));

@@ -24,14 +24,6 @@ const pushEvent = (user) => ({
   createdAt: user.remindedAt,
 });
 
-/** Of the steps that one transaction gathered, those that a later check-in in it has not undone. */
-function stepsStillOwed(user, steps) {
-  const lastResolved = steps.findLastIndex(({ kind }) => kind === "resolved");
-  return steps
-    .slice(Math.max(lastResolved, 0))
-    .filter(({ kind }) => (kind === "resolved" ? user.alertId : user.state !== "safe"));
-}
-
 /**
  * Carries out what the timers decided for locked users. Each change is `{ watch, steps }`, where the
  * watch is the user's whole row. Gives the rows as saved.
@@ -39,7 +31,7 @@ function stepsStillOwed(user, steps) {
 export async function applyChanges(work, changes) {
   const users = changes.map(({ watch }) => ({ ...watch, dueAt: nextDueAt(watch) }));
   const owed = changes.flatMap(({ steps }, index) =>
-    stepsStillOwed(users[index], steps).map((step) => ({ ...step, user: users[index] })),
+    steps.map((step) => ({ ...step, user: users[index] })),
   );
   const stepsOf = (...kinds) => owed.filter(({ kind }) => kinds.includes(kind));
 

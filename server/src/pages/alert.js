@@ -4,7 +4,7 @@ import { SECOND } from "@living-alone/rules/time";
 import { personOf } from "../accounts/users.js";
 import { takeInHand } from "../alerts/handling.js";
 import { alertContacts } from "../alerts/raise.js";
-import { isRecipient, recipientsOf } from "../alerts/recipients.js";
+import { isHandling, isRecipient, recipientsOf } from "../alerts/recipients.js";
 import { selectRows, updateRows } from "../db/rows.js";
 import { readMedical } from "../medical/profiles.js";
 import { readMemos } from "../memos/memos.js";
@@ -19,7 +19,7 @@ const canRenew = (found) =>
   isOpen(found) && found.user.state === "emergency" && takesMail(found.contact);
 
 async function renew(work, { user, contact }) {
-  const { wait } = await countUse(work, "renewals", contact.id);
+  const { wait } = await countUse(work, "renewals", contact);
   if (wait > 0) return { renewWaitSeconds: Math.ceil(wait / SECOND) };
   await alertContacts(
     work,
@@ -44,7 +44,7 @@ async function openAlert(services, found, alert, viewed) {
   const { link, user, contact } = found;
   const recipients = await recipientsOf(services, [alert.id]);
   const me = recipients.find((recipient) => isRecipient(recipient, contact));
-  const handlers = recipients.filter(({ handledDuring }) => handledDuring === user.state);
+  const handlers = recipients.filter((recipient) => isHandling(recipient, user));
   const verified = isVerified(contact);
   // A warning is the email that gets forwarded to a neighbour, so its link never opens private data.
   const released = verified && link.kind === "emergency";

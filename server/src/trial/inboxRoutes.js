@@ -1,5 +1,7 @@
 import { SECOND } from "@living-alone/rules/time";
+import { check } from "@living-alone/rules/validation";
 
+import { digits } from "../http/schemas.js";
 import { sendPage } from "../pages/sendPage.js";
 import { inboxMessagePage, inboxPage, notFoundPage } from "../pages/views/index.js";
 
@@ -22,9 +24,9 @@ export function inboxRoutes(app, services) {
 
   if (!sandbox) return;
   app.post("/inbox", async ({ body, url }, reply) => {
+    const { value: seconds } = check(digits, body?.advanceSeconds);
     if (body?.action === "next") await sandbox.jumpTo(await sandbox.nextStepAt());
-    else if (/^\d{1,8}$/.test(body?.advanceSeconds))
-      await sandbox.jumpTo(clock.now() + body.advanceSeconds * SECOND);
+    else if (seconds) await sandbox.jumpTo(clock.now() + seconds * SECOND);
     return reply.redirect(url, 303);
   });
 }

@@ -65,7 +65,10 @@ const tables = (serialKey) => ({
     },
     indexes: [["addressHash"], ["expiresAt"]],
   },
-  usage: { columns: { id: ID, count: NUMBER, expiresAt: TIME }, indexes: [["expiresAt"]] },
+  usage: {
+    columns: { id: ID, userId: belongsTo("users"), count: NUMBER, expiresAt: TIME },
+    indexes: [["userId"], ["expiresAt"]],
+  },
   checkIns: {
     columns: {
       id: TEXT,

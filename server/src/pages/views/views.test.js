@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { LOCALES } from "@living-alone/rules/limits";
 
-import { samples } from "../../locales/samples.js";
+import { samples } from "../../../testing/samples.js";
 import * as views from "./index.js";
 
 const { pages } = samples();
