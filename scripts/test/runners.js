@@ -8,11 +8,14 @@ import { run } from "../lib/processes.js";
 const HUNG_AFTER_MS = 15 * 60_000;
 
 // A test must never reach the database or the mail server of whoever runs it.
-const OWNERS_SETTINGS =
-  /^(HOST|PORT|DATA_DIR|(TEST_)?DATABASE_URL|SERVER_SECRET|SMTP_URL|MAIL_FROM|PUBLIC_URL|TRUST_PROXY|METRICS_PORT|EXPO_PUBLIC_.*|NODE_ENV)$/;
+const OWNERS_SETTINGS = [
+  ...["HOST", "PORT", "METRICS_PORT", "PUBLIC_URL", "TRUST_PROXY", "SMTP_URL", "MAIL_FROM"],
+  ...["DATA_DIR", "DATABASE_URL", "TEST_DATABASE_URL", "SERVER_SECRET", "NODE_ENV"],
+  ...["IOS_APP_ID", "ANDROID_PACKAGE", "ANDROID_CERT_SHA256", "EXPO_PUBLIC_API_URL"],
+];
 
 async function runNode(args, { cwd, env }) {
-  const inherited = Object.entries(process.env).filter(([name]) => !OWNERS_SETTINGS.test(name));
+  const inherited = Object.entries(process.env).filter(([name]) => !OWNERS_SETTINGS.includes(name));
   const { code, output } = await run(process.execPath, args, {
     cwd,
     env: { ...Object.fromEntries(inherited), ...env },
