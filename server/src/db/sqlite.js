@@ -38,6 +38,7 @@ export function openSqlite(file) {
     serialKey: sql`integer primary key autoincrement`,
     announce: (userIds) => changes.emit("changed", userIds),
     listen: ({ onChange }) => changes.on("changed", onChange),
+    preferIndexOrder: async () => {},
     /** Deleted rows stay readable in the write-ahead log until it is emptied. */
     scrub: () => sql`pragma wal_checkpoint(TRUNCATE)`.execute(db),
     async close() {

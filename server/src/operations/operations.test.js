@@ -14,7 +14,10 @@ test("/healthz turns 503 when work is over a minute late, or the database fails"
   const health = async () => (await server.call("GET", "/healthz")).status;
   await server.watchedUser();
   let hanging = false;
-  server.sink.behaviour = ({ kind }) => ((hanging ||= kind === "warning") ? "hang" : "accept");
+  server.sink.behaviour = ({ kind }) => {
+    hanging ||= kind === "warning";
+    return hanging ? "hang" : "accept";
+  };
   await server.passHours(5.99);
   server.skipHours(0.01);
   await until(() => hanging);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { SECOND } from "@living-alone/rules/time";
+import { sql } from "kysely";
 
 import { insertRows, updateRows } from "../db/rows.js";
 import { isolatingFailures } from "../lib/batch.js";
@@ -19,7 +20,7 @@ export const LEASE = 20 * SECOND;
  * The due rows that nobody is sending. A contact's mail keeps its order, across servers too: a row
  * waits while another to them is being sent or is ahead of it.
  */
-function freeRows({ db, now }, lane, limit) {
+async function freeRows({ database, db, now }, lane, limit) {
   const realNow = Date.now();
   const place = (eb, table) => eb.refTuple(`${table}.dueAt`, `${table}.id`);
   const blockers = (eb) =>
@@ -27,14 +28,18 @@ function freeRows({ db, now }, lane, limit) {
       .selectFrom("outbox as other")
       .select("other.id")
       .whereRef("other.contactId", "=", "outbox.contactId")
-      // Inside the "or", the lane can't tempt the planner away from the index on the contact.
-      .where((eb) => {
-        const inLane = (test) => eb.and([eb("other.lane", "=", lane), test]);
-        return eb.or([
-          inLane(eb("other.leasedUntil", ">=", realNow)),
-          inLane(eb(place(eb, "other"), "<", place(eb, "outbox"))),
-        ]);
-      });
+      // The empty string hides the lane's index, which both planners would search for every row.
+      .where(sql`other.lane || ''`, "=", lane)
+      .where((eb) =>
+        eb.or([
+          eb("other.leasedUntil", ">=", realNow),
+          eb(place(eb, "other"), "<", place(eb, "outbox")),
+        ]),
+      )
+      // An offset keeps PostgreSQL from turning this into a join with the whole table.
+      .limit(1)
+      .offset(0);
+  await database.preferIndexOrder(db);
   return db
     .selectFrom("outbox")
     .selectAll()
