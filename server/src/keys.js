@@ -12,6 +12,9 @@ export function decryptGcm({ key, iv, data, boundTo }) {
   return text.toString();
 }
 
+/** 32 bytes in base64url. */
+export const TOKEN_LENGTH = 43;
+
 export const randomToken = () => crypto.randomBytes(32).toString("base64url");
 
 /** Every key of the server, from its one secret. */

@@ -77,13 +77,13 @@ export async function raiseAlerts(work, steps) {
     if (opening) opened.push(newAlert(step));
     else if (!repeat) worsened.push(user.alertId);
 
-    for (const contact of contactsToAlert(contacts, { opening }))
-      targets.push({ user, contact, repeat: !opening });
+    const alerted = contactsToAlert(contacts, { opening });
+    for (const contact of alerted) targets.push({ user, contact, repeat: !opening });
     if (!repeat) {
       queueMail(work, {
         template: "contactsAlerted",
         userId: user.id,
-        data: { alertId: user.alertId, state: kind },
+        data: { alertId: user.alertId, state: kind, contactNames: alerted.map(({ name }) => name) },
       });
     }
   }

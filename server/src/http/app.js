@@ -74,6 +74,8 @@ export async function createApp(services) {
   const app = Fastify({
     trustProxy: settings.trustProxy,
     requestTimeout: 30_000,
+    // A link that was pasted with the words after it must still reach its page.
+    routerOptions: { maxParamLength: 4000 },
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorFor);

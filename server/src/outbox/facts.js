@@ -7,9 +7,9 @@ import { memoVersions } from "../memos/memos.js";
 /** Loads what the writers in letters.js need for a batch, and gives a function from a row to its part. */
 export async function loadFacts(work, rows) {
   const byId = async (table, ids) => indexBy(await selectRows(work.db, table, "id", ids), "id");
-  const owners = (...templates) =>
+  const owners = (wanted) =>
     pluck(
-      rows.filter(({ template }) => templates.includes(template)),
+      rows.filter(({ template }) => template === wanted),
       "userId",
     );
 
@@ -20,7 +20,7 @@ export async function loadFacts(work, rows) {
     "alerts",
     pluck([...users.values(), ...recipients.values()], "alertId"),
   );
-  const needingOpenRecipients = owners("resolved", "contactsAlerted").map((id) => users.get(id));
+  const needingOpenRecipients = owners("resolved").map((id) => users.get(id));
   const openRecipients = groupBy(
     await recipientsOf(work, pluck(needingOpenRecipients, "alertId")),
     "userId",

@@ -72,11 +72,11 @@ export const WRITERS = {
       ? toUser(user, { warningAt: deadlines(user).warning, checkInUrl: link("safe") })
       : null,
 
-  contactsAlerted({ user, data, openAlert, openRecipients, link }) {
+  contactsAlerted({ user, data, openAlert, link }) {
     if (user.alertId !== data.alertId || user.state !== data.state) return null;
     return toUser(user, {
       state: user.state,
-      contactNames: openRecipients.filter(({ declined }) => !declined).map(({ name }) => name),
+      contactNames: data.contactNames,
       afterOutage: Boolean(openAlert.afterOutage),
       checkInUrl: link("safe"),
     });

@@ -1,6 +1,6 @@
 import { DAY } from "@living-alone/rules/time";
 
-import { randomToken } from "../keys.js";
+import { randomToken, TOKEN_LENGTH } from "../keys.js";
 
 const LINK_LIFETIME = 7 * DAY;
 // Until then a dead link can still say why it is dead.
@@ -32,7 +32,8 @@ export function newLink({ keys, now, urlOf }, kind, { user, contact }) {
 export async function findLink({ db, keys }, page, token) {
   const byId = (table, id) =>
     db.selectFrom(table).selectAll().where("id", "=", id).executeTakeFirst();
-  const link = await byId("links", keys.hash(token));
+  // Chat and mail programs take the punctuation or the Chinese words after a link for part of it.
+  const link = await byId("links", keys.hash(token.slice(0, TOKEN_LENGTH)));
   if (PAGE_OF[link?.kind] !== page) return undefined;
   const user = await byId("users", link.userId);
   const contact = link.contactId && (await byId("contacts", link.contactId));
