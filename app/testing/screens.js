@@ -5,7 +5,10 @@ import App from "~/app";
 
 export const showApp = () => render(<App />);
 
-export const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
+/** Does not wait for what the press starts, which may itself be waiting for a dialog. */
+export async function press(testID) {
+  fireEvent.press(await screen.findByTestId(testID));
+}
 
 export const type = async (testID, text) =>
   fireEvent.changeText(await screen.findByTestId(testID), text);

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { setMaxListeners } from "node:events";
 import { AppState } from "react-native";
 
 import { phone, resetPhone } from "./phone";
@@ -17,6 +18,9 @@ console.error = (message, ...rest) =>
 const logWarning = console.warn;
 console.warn = (message, ...rest) =>
   /InteractionManager has been deprecated/.test(message) || logWarning(message, ...rest);
+
+// Every request in flight listens to the account's abort signal, and Node warns at ten.
+setMaxListeners(50);
 
 configure({ asyncUtilTimeout: 20_000 });
 
