@@ -9,10 +9,10 @@ export function createSandbox(services, wakeWorkers) {
   const { db, clock } = services;
 
   async function whenIdle() {
-    while ((await lateness(services)) !== null) {
-      wakeWorkers();
-      await sleep(2);
-    }
+    if ((await lateness(services)) === null) return;
+    wakeWorkers();
+    do await sleep(5);
+    while ((await lateness(services)) !== null);
   }
 
   async function jumpTo(at) {
