@@ -1,4 +1,12 @@
+import { enableScreens } from "react-native-screens";
+
 import i18n, { currentLanguage } from "~/i18n";
+import { logUnexpected } from "~/lib/logger";
+
+const notOffline = (error) => logUnexpected(error, "service worker");
+
+// Without it, the tabs that are not showing can still be reached by keyboard.
+enableScreens();
 
 // Screen readers choose their voice by this, and browsers the shapes of Chinese characters.
 function markLanguage() {
@@ -7,4 +15,7 @@ function markLanguage() {
 markLanguage();
 i18n.on("languageChanged", markLanguage);
 
-export function onFirstScreen() {}
+export function onFirstScreen() {
+  // In development the files change with every edit, and must not be kept.
+  if (!__DEV__) navigator.serviceWorker?.register("/service-worker.js").catch(notOffline);
+}
