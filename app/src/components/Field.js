@@ -34,6 +34,7 @@ export const useFieldStyles = themedStyles(({ colors, tones }) => ({
     backgroundColor: colors.surface,
     borderColor: colors.outline,
     borderWidth: 1,
+    outlineColor: colors.primary,
     borderRadius: RADIUS.md,
   },
   typed: { fontFamily: TYPE.body.fontFamily, fontSize: 18, color: colors.text },

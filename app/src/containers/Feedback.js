@@ -10,9 +10,9 @@ import Dialog from "~/components/Dialog";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { hideToast, useFeedback } from "~/stores/feedback";
-import { COLUMN, RADIUS, SPACE, themedStyles, useTheme } from "~/theme";
+import { COLUMN, RADIUS, SPACE, TARGET, themedStyles, useTheme } from "~/theme";
 
-// It lies over the header and lets taps through, so it never comes between a thumb and a button.
+// It lies over the header's title and lets taps through, so it hides no button and blocks none.
 function Toast({ toast }) {
   const styles = useStyles();
   const { tones } = useTheme();
@@ -71,13 +71,19 @@ export default function Feedback() {
 }
 
 const useStyles = themedStyles(() => ({
-  layer: { position: "absolute", left: 0, right: 0, padding: SPACE.xs, pointerEvents: "none" },
+  layer: {
+    position: "absolute",
+    left: TARGET,
+    right: TARGET,
+    padding: SPACE.xs,
+    pointerEvents: "none",
+  },
   toast: {
     ...COLUMN,
-    minHeight: 48,
+    minHeight: TARGET,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.md,
+    gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderWidth: 1,

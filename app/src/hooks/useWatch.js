@@ -8,5 +8,8 @@ export default function useWatch() {
   const me = useUser((user) => user.me);
   const now = useNow();
   const { watch } = advance(watchOf(me), now);
-  return { me, now, watch, due: deadlines(watch) };
+  const due = deadlines(watch);
+  // An emergency that the server has not yet told us of began when it fell due, not at this render.
+  if (watch.emergencyAt && !me.emergencyAt) watch.emergencyAt = due.emergency;
+  return { me, now, watch, due };
 }

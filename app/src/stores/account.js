@@ -14,6 +14,7 @@ import { readSecret, removeSecret, writeSecret } from "~/storage/secrets";
 import { unloadAlerts } from "~/stores/alerts";
 import { loadCalendar, unloadCalendar } from "~/stores/calendar";
 import { loadContacts, unloadContacts } from "~/stores/contacts";
+import { cancelQuestion } from "~/stores/feedback";
 import { loadMedical, unloadMedical } from "~/stores/medical";
 import { loadMemos, unloadMemos } from "~/stores/memos";
 import { loadNotices, noteLostKey, unloadNotices } from "~/stores/notices";
@@ -40,6 +41,7 @@ const UNLOADERS = [
   unloadMedical,
   unloadMemos,
   unloadCalendar,
+  cancelQuestion,
 ];
 
 let requests = null;

@@ -22,8 +22,9 @@ async function keep(db, contacts) {
 }
 
 export async function loadContacts({ db }) {
+  const before = held();
   const contacts = await readCached(db, "contacts");
-  if (contacts) show(contacts);
+  if (contacts && held() === before) show(contacts);
 }
 
 export const unloadContacts = () => useContacts.setState(useContacts.getInitialState());

@@ -13,12 +13,14 @@ export function showToast(message, { tone = "safe" } = {}) {
 
 export const hideToast = () => useFeedback.setState({ toast: null });
 
+export const cancelQuestion = () => useFeedback.getState().question?.answer(null);
+
 /**
  * `choices` are `{ value, label, kind? }`, the default first, and Cancel is added. Resolves with the
  * chosen value, or null.
  */
 export function ask({ title, message, choices, cancelLabel }) {
-  useFeedback.getState().question?.answer(null);
+  cancelQuestion();
   return new Promise((resolve) => {
     function answer(value) {
       useFeedback.setState({ question: null });

@@ -15,7 +15,9 @@ const held = () => useUser.getState().me;
 export const currentTimeZone = () => phoneTimeZone() ?? held()?.timeZone ?? "UTC";
 
 export async function loadUser({ db }) {
-  useUser.setState({ me: await readCached(db, "me") });
+  const before = held();
+  const me = await readCached(db, "me");
+  if (held() === before) useUser.setState({ me });
 }
 
 export const unloadUser = () => useUser.setState(useUser.getInitialState());

@@ -120,7 +120,7 @@ export default function Status({ watch, due, now, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: "space-evenly" },
+  card: { flexGrow: 1, justifyContent: "space-evenly", gap: SPACE.lg },
   top: { gap: SPACE.sm },
   badge: { alignSelf: "center" },
 });

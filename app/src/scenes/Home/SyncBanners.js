@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
 import useAction from "~/hooks/useAction";
+import { t } from "~/i18n";
 import { describeError } from "~/i18n/errors";
 import { formatWhen } from "~/i18n/format";
+import { showToast } from "~/stores/feedback";
 import { sync } from "~/stores/sync";
 import { dismissRefusedTaps, useTaps } from "~/stores/taps";
 import { useUser } from "~/stores/user";
@@ -14,15 +16,28 @@ import { useUser } from "~/stores/user";
 // A tap that goes straight through would otherwise flash the banner.
 const GRACE = SECOND;
 
+/** Whether taps have waited long enough to say so. Says so too when they get through at last. */
+function useOverdue(waiting) {
+  const [overdue, setOverdue] = useState(false);
+  useEffect(() => {
+    if (!waiting) return;
+    let shown = false;
+    const timer = setTimeout(() => {
+      shown = true;
+      setOverdue(true);
+    }, GRACE);
+    return () => {
+      clearTimeout(timer);
+      setOverdue(false);
+      const { unsent, refused } = useTaps.getState();
+      if (shown && unsent.length + refused.length === 0) showToast(t("home.outcome.sent"));
+    };
+  }, [waiting]);
+  return waiting && overdue;
+}
+
 function NotSynced({ tap, watch, due }) {
   const { t } = useTranslation();
-  const [late, setLate] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setLate(true), GRACE);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!late) return null;
-
   const consequence = isAlert(watch.state)
     ? t("home.notSynced.alertOpen")
     : due && t("home.notSynced.deadline", { when: formatWhen(due.warning) });
@@ -44,6 +59,7 @@ export default function SyncBanners({ watch, due }) {
   const { unsent, refused } = useTaps();
   const unreachable = useUser((user) => user.unreachable);
   const dismiss = useAction(dismissRefusedTaps);
+  const overdue = useOverdue(unsent.length > 0);
   const lastRefused = refused[refused.length - 1];
   return (
     <>
@@ -56,7 +72,7 @@ export default function SyncBanners({ watch, due }) {
           testID="home-refused"
         />
       )}
-      {unsent.length > 0 && <NotSynced tap={unsent[unsent.length - 1]} watch={watch} due={due} />}
+      {overdue && <NotSynced tap={unsent[unsent.length - 1]} watch={watch} due={due} />}
       {unsent.length === 0 && unreachable && (
         <Banner icon="cloud-off-outline" message={t("home.offline")} testID="home-offline" />
       )}
