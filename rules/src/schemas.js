@@ -72,6 +72,7 @@ export const memoEnvelopeSchema = object(
     // Room for the longest memo with every character escaped, and none for padding.
     ciphertext: { ...formatted("byte"), maxLength: 200_000 },
     contactIds: nullable(list(uuid, MAX_CONTACTS)),
+    replaces: nullable(dateTime),
   },
   ["keyId", "ephemeralKey", "iv", "ciphertext"],
 );

@@ -9,7 +9,7 @@ export const envelopeFor = async (user, memoId, { title = "Keys", body = "" } = 
   );
 
 /** Seals and uploads a deliverable memo as the app does. Gives the answer, and the memo's `id`. */
-export async function putMemo(user, { id = randomUUID(), contactIds, ...content } = {}) {
+export async function putMemo(user, { id = randomUUID(), contactIds, replaces, ...content } = {}) {
   const envelope = await envelopeFor(user, id, content);
-  return { id, ...(await user.call("PUT", `/memos/${id}`, { ...envelope, contactIds })) };
+  return { id, ...(await user.call("PUT", `/memos/${id}`, { ...envelope, contactIds, replaces })) };
 }

@@ -1,6 +1,7 @@
 import { MAX_MEMOS } from "@living-alone/rules/limits";
 import { receivesMemo } from "@living-alone/rules/recipients";
 import { memoSchema } from "@living-alone/rules/schemas";
+import { fromIso } from "@living-alone/rules/time";
 import { check } from "@living-alone/rules/validation";
 
 import { upsertRows } from "../db/rows.js";
@@ -71,22 +72,28 @@ function requireSound({ memoKey }, envelope, binding) {
   if (problems) throw invalid(problems);
 }
 
-export async function saveMemo(work, { userId, id, contactIds, envelope }) {
+/** `replaces` is the version that the phone last saw, so that it can't undo another phone's change. */
+export async function saveMemo(work, { userId, id, contactIds, replaces, envelope }) {
   requireSound(work, envelope, { userId, memoId: id });
-  const others = (await memoVersions(work, [userId])).filter((memo) => memo.id !== id);
-  if (others.length >= MAX_MEMOS) {
+  const memos = await memoVersions(work, [userId]);
+  const storedAt = memos.find((memo) => memo.id === id)?.updatedAt ?? null;
+  if (replaces !== undefined && fromIso(replaces) !== storedAt) {
+    throw new Refusal(409, "memoChanged", "The memo was changed or erased on another device.");
+  }
+  if (storedAt === null && memos.length >= MAX_MEMOS) {
     throw new Refusal(409, "tooManyMemos", `An account can have at most ${MAX_MEMOS} memos.`);
   }
   const columns = {
     contactIds: contactIds && JSON.stringify(contactIds),
     envelope: JSON.stringify(envelope),
-    updatedAt: work.now,
+    // It serves as the version, so it rises even when the clock does not.
+    updatedAt: Math.max(work.now, (storedAt ?? -Infinity) + 1),
   };
   await upsertRows(work.db, "memos", [{ userId, id, ...columns }], {
     key: ["userId", "id"],
     columns: Object.keys(columns),
   });
-  return { id, contactIds, updatedAt: work.now };
+  return { id, contactIds, updatedAt: columns.updatedAt };
 }
 
 export const eraseMemo = ({ db }, userId, id) =>

@@ -178,3 +178,16 @@ test("a damaged memo stops neither the others nor the alert, and widens no relea
     "Whole",
   ]);
 });
+
+test("a phone that has missed a change can't overwrite it, or bring an erased memo back", async (t) => {
+  const user = await (await startTestServer(t)).signUp();
+  const { id, body } = await putMemo(user, { replaces: null });
+  const save = (replaces) => putMemo(user, { id, replaces });
+  assert.equal(outcomeOf(await save(null)), "409 memoChanged");
+  assert.deepEqual(await atOnce(2, () => save(body.updatedAt)), { 200: 1, "409 memoChanged": 1 });
+
+  const [{ updatedAt }] = await user.get("/memos/versions");
+  await user.call("DELETE", `/memos/${id}`);
+  assert.equal(outcomeOf(await save(updatedAt)), "409 memoChanged");
+  assert.deepEqual(await user.get("/memos"), []);
+});

@@ -57,8 +57,9 @@ export function memoRoutes(app, services) {
       body: memoEnvelopeSchema,
       response: { 200: object(version) },
     },
-    async handler({ token: { userId }, params, body: { contactIds = null, ...envelope } }) {
-      const memo = { userId, id: params.id, contactIds, envelope };
+    async handler({ token: { userId }, params, body }) {
+      const { contactIds = null, replaces, ...envelope } = body;
+      const memo = { userId, id: params.id, contactIds, replaces, envelope };
       const saved = await changeAccount(services, userId, (work) => saveMemo(work, memo));
       const [view] = await viewsOf(userId, [saved]);
       return view;
