@@ -1,0 +1,46 @@
+import { monthOf } from "@living-alone/rules/calendar/grid";
+import { describeMonth } from "@living-alone/rules/calendar/month";
+import { withUnsynced } from "@living-alone/rules/calendar/record";
+import { localDate } from "@living-alone/rules/time";
+import { useEffect } from "react";
+
+import useNow from "~/hooks/useNow";
+import { asCheckIns, rereadCalendar, useCalendar } from "~/stores/calendar";
+import { useTaps } from "~/stores/taps";
+import { currentTimeZone } from "~/stores/user";
+
+const UNREAD = { checkIns: [], firstDate: null, history: { pauses: [], alerts: [] } };
+
+/** `describeMonth` for the month on show, unsent taps included, and what the overview needs. */
+export default function useMonth() {
+  const { month: chosen, year, read, landing, inSync } = useCalendar();
+  const unsent = useTaps((taps) => taps.unsent);
+  const now = useNow();
+  const timeZone = currentTimeZone();
+  const today = localDate(now, timeZone);
+  const month = chosen ?? monthOf(today);
+
+  const isCurrent = read?.months[1] === month && read.year === year;
+  useEffect(() => {
+    if (!isCurrent) rereadCalendar();
+  }, [isCurrent, month, year]);
+
+  const isRead = Boolean(read?.months.includes(month));
+  const { checkIns, firstDate, history } = isRead ? read : UNREAD;
+  const taps = asCheckIns([...landing, ...unsent], now);
+  return {
+    ...describeMonth(month, {
+      checkIns: withUnsynced(checkIns, taps),
+      history,
+      firstDate,
+      syncedOn: isRead && inSync ? today : history.syncedOn,
+      now,
+      timeZone,
+    }),
+    month,
+    today,
+    isRead,
+    year,
+    datesOfYear: [...(read?.datesOfYear ?? []), ...taps.map((tap) => tap.localDate)],
+  };
+}
