@@ -14,7 +14,7 @@ const PAGE_SIZE = 1000;
  */
 export async function pullCheckIns({ db, api }, onPage) {
   let bookmark = await readCached(db, "checkInBookmark");
-  for (let more = true; more; ) {
+  for (let more = true; more;) {
     const after = bookmark ? bookmark.cursor - 1 : 0;
     const page = await api.get("/checkins", { params: { after, limit: PAGE_SIZE } });
     if (bookmark && page[0]?.id !== bookmark.id) {

@@ -5,7 +5,7 @@ import { localDate } from "@living-alone/rules/time";
 import { useEffect } from "react";
 
 import useNow from "~/hooks/useNow";
-import { asCheckIns, rereadCalendar, useCalendar } from "~/stores/calendar";
+import { asCheckIns, rereadCalendar, syncCalendar, useCalendar } from "~/stores/calendar";
 import { useTaps } from "~/stores/taps";
 import { currentTimeZone } from "~/stores/user";
 
@@ -13,7 +13,7 @@ const UNREAD = { checkIns: [], firstDate: null, history: { pauses: [], alerts: [
 
 /** `describeMonth` for the month on show, unsent taps included, and what the overview needs. */
 export default function useMonth() {
-  const { month: chosen, year, read, landing, inSync } = useCalendar();
+  const { month: chosen, year, read, landing } = useCalendar();
   const unsent = useTaps((taps) => taps.unsent);
   const now = useNow();
   const timeZone = currentTimeZone();
@@ -25,6 +25,12 @@ export default function useMonth() {
     if (!isCurrent) rereadCalendar();
   }, [isCurrent, month, year]);
 
+  // At midnight only the server can say whether the day that ended was missed.
+  const isBehind = Boolean(read?.history.syncedOn) && read.history.syncedOn !== today;
+  useEffect(() => {
+    if (isBehind) syncCalendar();
+  }, [isBehind]);
+
   const isRead = Boolean(read?.months.includes(month));
   const { checkIns, firstDate, history } = isRead ? read : UNREAD;
   const taps = asCheckIns([...landing, ...unsent], now);
@@ -33,7 +39,7 @@ export default function useMonth() {
       checkIns: withUnsynced(checkIns, taps),
       history,
       firstDate,
-      syncedOn: isRead && inSync ? today : history.syncedOn,
+      syncedOn: history.syncedOn,
       now,
       timeZone,
     }),
