@@ -35,9 +35,10 @@ test("a voice token checks in, learns only a sentence to speak, and can be revok
 test("a tag's page checks in by its button alone, and tells nothing of the account", async (t) => {
   const server = await startTestServer(t);
   const user = await server.signUp();
-  const { id, url } = await issue(user, "nfc");
+  const { id, token, url } = await issue(user, "nfc");
   assert.match((await server.open(url)).body, /value="checkin"/);
   await server.press(url, "confirm");
+  assert.deepEqual((await user.call("POST", "/tokens/touch", { token })).body, { id });
   assert.deepEqual(await user.get("/checkins"), []);
 
   assert.doesNotMatch((await server.press(url, "checkin")).body, /Mei|mei@|March/);

@@ -3,9 +3,11 @@ import { randomUUID } from "node:crypto";
 import { object, oneOf } from "@living-alone/rules/fields";
 import { toIso } from "@living-alone/rules/time";
 
+import { updateRows } from "../db/rows.js";
 import { notFound, Refusal } from "../http/errors.js";
 import { idParams, listOf, maybeTime, noContent, text, time } from "../http/schemas.js";
 import { randomToken } from "../keys.js";
+import { findHandsFreeToken } from "./tokens.js";
 import { changeAccount } from "./users.js";
 
 const tags = ["Voice and NFC"];
@@ -68,6 +70,21 @@ export function handsFreeRoutes(app, services) {
           lastUsedAt: toIso(lastUsedAt),
         }),
       ),
+  });
+
+  app.post("/tokens/touch", {
+    schema: {
+      tags,
+      summary: "Say whether a touched tag is this user's, and note its use. Checks nobody in",
+      body: object({ token: text }, ["token"]),
+      response: { 200: object({ id: text }) },
+    },
+    async handler({ token, body }) {
+      const tag = await findHandsFreeToken(services, body.token);
+      if (tag?.kind !== "nfc" || tag.userId !== token.userId) throw notFound();
+      await updateRows(services.db, "tokens", [tag.id], { lastUsedAt: services.clock.now() });
+      return { id: tag.id };
+    },
   });
 
   app.delete("/tokens/:id", {

@@ -64,7 +64,7 @@ test("one account can neither read nor change another's records", async (t) => {
   const { checkIn } = (await owner.checkIn()).body;
   await owner.call("PUT", "/medical", { history: "planted" });
   await owner.call("PUT", "/me", { pausedUntil: toIso(START + 1) });
-  await owner.call("POST", "/tokens", { source: "nfc" });
+  const tag = (await owner.call("POST", "/tokens", { source: "nfc" })).body;
   await owner.call("POST", "/push/registration");
   const memo = await putMemo(owner, { title: "planted" });
   await server.passHours(13);
@@ -83,6 +83,7 @@ test("one account can neither read nor change another's records", async (t) => {
     ...{ id: checkIn.id, userId: owner.id, source: "nfc", name: "Kin", email: "other@example.com" },
     ...{ displayName: "Changed", pausedUntil: toIso(START + 2 * DAY), contactIds: [contact.id] },
     ...(await envelopeFor(stranger, id)),
+    token: tag.token,
   });
   const endsTheSession = ({ name }) => ["DELETE /me", "DELETE /auth/session"].includes(name);
   const routes = (await routesOf(server)).filter(({ needsToken }) => needsToken);
@@ -97,11 +98,8 @@ test("one account can neither read nor change another's records", async (t) => {
       );
       // Memos and check-ins take their ids from the client, so the stranger merely makes their own.
       const chosenIds = /memos|checkins/.test(name) ? [...targets, checkIn.id] : [];
-      const mayFind = /^(PUT|DELETE) \/memos/.test(name) || !name.includes("{id}");
-      assert.ok(
-        mayFind ? status < 300 || name === "GET /medical" : status === 404,
-        `${name}: ${status}`,
-      );
+      const findsNothing = /GET \/medical$|\/tokens\/touch|(contacts|tokens)\/\{id\}/.test(name);
+      assert.ok(findsNothing ? status === 404 : status < 300, `${name}: ${status}`);
       const leaked = secrets.filter(
         (secret) => !chosenIds.includes(secret) && JSON.stringify(body).includes(secret),
       );
