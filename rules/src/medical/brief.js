@@ -16,7 +16,7 @@ const SPOKEN_ENTRIES = 5;
 const ageOf = ({ dateOfBirth }, now, timeZone) =>
   dateOfBirth ? ageOn(dateOfBirth, localDate(now, timeZone)) : null;
 
-const writtenDate = (date, words) => words.date(...date.split("-").map(Number));
+export const writtenDate = (date, words) => words.date(...date.split("-").map(Number));
 
 function withNotes(text, notes, words) {
   const given = notes.filter(Boolean);

@@ -1,7 +1,7 @@
 /** Facts about a medical profile, as `check(medicalSchema, …)` gives it. */
 import moment from "moment-timezone";
 
-import { medicalSchema } from "./schema.js";
+import { MEDICAL_DETAILS } from "./schema.js";
 
 const REVIEW_MONTHS = 6;
 
@@ -14,7 +14,7 @@ export const NONE_KNOWN_FLAGS = {
 
 export const emptyProfile = () =>
   Object.fromEntries(
-    Object.entries(medicalSchema.properties).map(([name, field]) => [
+    Object.entries(MEDICAL_DETAILS).map(([name, field]) => [
       name,
       field.type === "array" ? [] : field.default,
     ]),
@@ -50,6 +50,20 @@ export const allergyFields = (entries) => ({
   allergies: entries.map(({ name }) => name),
   allergyDetails: entries,
 });
+
+export const LISTS = ["allergies", "conditions", "medications", "implants"];
+
+/** Any of the lists, as objects with at least a `name`. */
+export function entriesOf(profile, listName) {
+  if (listName === "allergies") return allergyEntries(profile);
+  return profile[listName].map((entry) => (typeof entry === "string" ? { name: entry } : entry));
+}
+
+/** The profile's fields that hold these entries: the reverse of `entriesOf`. */
+export function listFields(listName, entries) {
+  if (listName === "allergies") return allergyFields(entries);
+  return { [listName]: listName === "medications" ? entries : entries.map(({ name }) => name) };
+}
 
 /** Whole years on a date, both as "YYYY-MM-DD". Null for a birth that is still ahead. */
 export function ageOn(dateOfBirth, date) {

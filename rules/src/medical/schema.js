@@ -1,4 +1,4 @@
-/** The medical profile. Every field has a default, so `check` always gives a whole one. */
+/** The medical profile. Every detail has a default, so `check` always gives a whole one. */
 import {
   boolean,
   dateTime,
@@ -18,7 +18,13 @@ export const BLOOD_TYPES = ["A+", "A-", "B+", "B-", "AB+", "AB-", "O+", "O-", "u
 /** Worst first. */
 export const SEVERITIES = ["severe", "moderate", "unknown", "mild"];
 
-export const MEDICAL_LIMITS = { entries: 100, field: 200, history: 10_000 };
+export const MEDICAL_LIMITS = {
+  entries: 100,
+  field: 200,
+  history: 10_000,
+  edits: 1000,
+  origins: 10,
+};
 
 const withDefault = (field, value) => ({ ...field, default: value });
 const entryName = filled(line(MEDICAL_LIMITS.field));
@@ -37,7 +43,15 @@ export const allergySchema = object(
   ["name"],
 );
 
-export const medicalSchema = object({
+export const namedSchema = object({ name: entryName }, ["name"]);
+
+const instant = { type: "integer", minimum: 0 };
+const editSchema = object(
+  { key: line(40), at: instant, origins: list(instant, MEDICAL_LIMITS.origins) },
+  ["key", "at", "origins"],
+);
+
+export const MEDICAL_DETAILS = {
   fullName: shortText,
   dateOfBirth: optional({ ...formatted("date"), "x-tidy": "line" }),
   address: note,
@@ -58,4 +72,10 @@ export const medicalSchema = object({
   careWishes: note,
   dependants: note,
   reviewedAt: optional(dateTime),
+};
+
+export const medicalSchema = object({
+  ...MEDICAL_DETAILS,
+  // When each fact last changed, for merge.js. The server only keeps it.
+  edits: list(editSchema, MEDICAL_LIMITS.edits),
 });

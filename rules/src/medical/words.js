@@ -1,5 +1,5 @@
 /** The brief's wording. It is here and not with the app's or the server's, since both show it. */
-const MONTHS =
+export const MONTHS =
   "January February March April May June July August September October November December".split(
     " ",
   );
