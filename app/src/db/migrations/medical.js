@@ -1,1 +1,1 @@
-export default [];
+export default [`CREATE TABLE medicalDrafts (id TEXT PRIMARY KEY, json TEXT NOT NULL);`];
