@@ -1,0 +1,2 @@
+/** In a browser, a tag's address opens the server's own page. */
+export const listenForTags = () => () => {};

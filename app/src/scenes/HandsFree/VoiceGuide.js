@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+
+import Button from "~/components/Button";
+import ErrorBanner from "~/components/ErrorBanner";
+import Screen from "~/components/Screen";
+import Text from "~/components/Text";
+import useAction from "~/hooks/useAction";
+import Steps from "~/scenes/HandsFree/Steps";
+import TokenList from "~/scenes/HandsFree/TokenList";
+import VoiceRequest from "~/scenes/HandsFree/VoiceRequest";
+import { issueToken, useHandsFree } from "~/stores/handsFree";
+
+export default function VoiceGuide() {
+  const { t } = useTranslation();
+  const [issued, setIssued] = useState(null);
+  const live = useHandsFree(({ tokens }) => tokens?.some(({ id }) => id === issued?.id));
+  const make = useAction(async () => setIssued(await issueToken("shortcut")));
+
+  const footer = !live && (
+    <>
+      <ErrorBanner message={make.error} />
+      <Button
+        icon="key-outline"
+        label={t("handsFree.voice.make")}
+        busy={make.busy}
+        onPress={make.run}
+        testID="voice-make"
+      />
+    </>
+  );
+  // A new key starts the page again, so that it is in view however far the user had scrolled.
+  return (
+    <Screen key={issued?.id} testID="voice-screen" footer={footer}>
+      {live ? <VoiceRequest {...issued} /> : <Text>{t("handsFree.voice.intro")}</Text>}
+      <TokenList source="shortcut" />
+      {Platform.OS !== "android" && <Steps textKey="handsFree.voice.siri" icon="apple" />}
+      {Platform.OS !== "ios" && <Steps textKey="handsFree.voice.android" icon="android" />}
+    </Screen>
+  );
+}
