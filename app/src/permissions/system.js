@@ -1,13 +1,19 @@
 import { openSettings } from "expo-linking";
 import { getPermissionsAsync, requestPermissionsAsync } from "expo-notifications";
 
-function statusOf({ granted, status }) {
-  return granted ? "granted" : status;
+import { hasBlockedChannel } from "~/notifications/channels";
+
+export async function readPermission() {
+  const { status, granted, canAskAgain } = await getPermissionsAsync();
+  if (status === "granted") return (await hasBlockedChannel()) ? "denied" : "granted";
+  // Android says "denied" even before it has asked.
+  return canAskAgain && !granted ? "undetermined" : "denied";
 }
 
-export const readPermission = async () => statusOf(await getPermissionsAsync());
-
-export const askPermission = async () => statusOf(await requestPermissionsAsync());
+export async function askPermission() {
+  await requestPermissionsAsync();
+  return (await readPermission()) === "granted" ? "granted" : "denied";
+}
 
 /** Resolves with whether there are settings to open. */
 export async function openSystemSettings() {
