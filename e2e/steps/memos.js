@@ -30,3 +30,16 @@ export async function openMemo(page, title) {
   await page.getByTestId("memos-row").filter({ hasText: title, visible: true }).first().click();
   await see(page, "memo-screen");
 }
+
+/** On the restore screen. */
+export async function pickBackup(page, content) {
+  const button = page.getByTestId("restore-pick").or(page.getByTestId("restore-file")).first();
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button.click()]);
+  const buffer = Buffer.from(content);
+  await chooser.setFiles({ name: "memo-backup.txt", mimeType: "text/plain", buffer });
+}
+
+export async function submitCode(page, code) {
+  await type(page, "restore-code", code);
+  await press(page, "restore-submit");
+}

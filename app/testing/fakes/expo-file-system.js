@@ -39,6 +39,10 @@ export class File extends Entry {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     return files().get(this.uri);
   }
+
+  async bytes() {
+    return new Uint8Array(Buffer.from(await this.text()));
+  }
 }
 
 export const Paths = { cache: new Directory("file:///cache") };
