@@ -121,8 +121,7 @@ test("a pause ends at the picked date and time in the phone's zone", async () =>
   await press("pause-length-date");
   for (const field of ["pause-date", "pause-time"]) {
     await press(field);
-    const [picker] = screen.UNSAFE_getAllByProps({ testID: `${field}-picker` });
-    act(() => picker.props.onValueChange({}, new Date(`${day}T18:30Z`)));
+    fireEvent(screen.getByTestId(`${field}-picker`), "valueChange", {}, new Date(`${day}T18:30Z`));
   }
   await press("pause-save");
   await see("settings-pause", "6:30 PM");

@@ -1,6 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import moment from "moment";
-import { useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
@@ -19,16 +19,26 @@ export default function DateTimeField({ mode, value, min, max, onChange, ...fiel
   const { t, i18n } = useTranslation();
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
+  const [firstShown] = useState(() => new Date());
 
   const toDate = (text) => (text ? moment.utc(text, PATTERNS[mode]).toDate() : undefined);
   const format = mode === "date" ? (date) => formatDate(toDate(date), "UTC") : formatClockTime;
   const shown = value ? format(value) : t("common.choose");
 
-  function choose(_event, date) {
-    // Android's picker is a dialog, while iOS has wheels that stay in the page.
-    if (Platform.OS === "android") setOpen(false);
-    onChange(moment.utc(date).format(PATTERNS[mode]));
-  }
+  // Android's dialog jumps back to `value` whenever a handler changes, so these must not.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const close = useCallback(() => setOpen(false), []);
+  const choose = useCallback(
+    (_event, date) => {
+      // iOS has wheels that stay in the page.
+      if (Platform.OS === "android") close();
+      latestOnChange.current(moment.utc(date).format(PATTERNS[mode]));
+    },
+    [close, mode],
+  );
 
   return (
     <Field {...field}>
@@ -47,11 +57,11 @@ export default function DateTimeField({ mode, value, min, max, onChange, ...fiel
           display={Platform.OS === "ios" ? "spinner" : "default"}
           locale={i18n.language}
           timeZoneName="UTC"
-          value={toDate(value) ?? toDate(max) ?? new Date()}
+          value={toDate(value) ?? toDate(max) ?? firstShown}
           minimumDate={toDate(min)}
           maximumDate={toDate(max)}
           onValueChange={choose}
-          onDismiss={() => setOpen(false)}
+          onDismiss={close}
           testID={`${field.testID}-picker`}
         />
       )}
