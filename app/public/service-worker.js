@@ -1,4 +1,3 @@
-/* global caches */
 // Keeps the web app's own files, so that it opens offline. It never sees or keeps an answer of the API.
 const CACHE = "web-app";
 const PAGE = "/";

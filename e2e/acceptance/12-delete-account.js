@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { ANN, mailTo, press, see, startMonitoring } from "../steps/account.js";
 import { storedNames } from "../steps/browserStorage.js";
+import { writeMemo } from "../steps/memos.js";
 import { openPhone } from "../support/phone.js";
 
 test("12. Delete account", async (t) => {
@@ -10,6 +11,8 @@ test("12. Delete account", async (t) => {
   const { page, server } = phone;
   const call = await startMonitoring(phone, { email: "mei@example.com", windowHours: 6 });
   const { id } = await call("GET", "/me");
+  await writeMemo(page, { title: "The cat", deliver: true });
+  await writeMemo(page, { title: "Diary" });
 
   await press(page, "tab-settings");
   await press(page, "settings-delete");

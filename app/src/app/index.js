@@ -4,6 +4,7 @@ import { useEffect, useState } from "react";
 import { keepFresh } from "~/app/keepFresh";
 import { onFirstScreen } from "~/app/platform";
 import Layout from "~/layout";
+import { logUnexpected } from "~/lib/logger";
 import { openAccount } from "~/stores/account";
 import { FONT_FILES } from "~/theme/fonts";
 
@@ -17,7 +18,7 @@ export default function App() {
     return keepFresh();
   }, []);
   useEffect(() => {
-    if (ready) onFirstScreen();
+    if (ready) onFirstScreen().catch((error) => logUnexpected(error, "first screen"));
   }, [ready]);
 
   return ready ? <Layout /> : null;

@@ -1,5 +1,10 @@
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 
+import { removeSharedCopies } from "~/lib/saveFile";
+
 preventAutoHideAsync();
 
-export const onFirstScreen = hide;
+export async function onFirstScreen() {
+  hide();
+  removeSharedCopies();
+}

@@ -1,9 +1,6 @@
 import { enableScreens } from "react-native-screens";
 
 import i18n, { currentLanguage } from "~/i18n";
-import { logUnexpected } from "~/lib/logger";
-
-const notOffline = (error) => logUnexpected(error, "service worker");
 
 // Without it, the tabs that are not showing can still be reached by keyboard.
 enableScreens();
@@ -15,7 +12,7 @@ function markLanguage() {
 markLanguage();
 i18n.on("languageChanged", markLanguage);
 
-export function onFirstScreen() {
+export async function onFirstScreen() {
   // In development the files change with every edit, and must not be kept.
-  if (!__DEV__) navigator.serviceWorker?.register("/service-worker.js").catch(notOffline);
+  if (!__DEV__) await navigator.serviceWorker?.register("/service-worker.js");
 }

@@ -28,7 +28,7 @@ export function useContactForm({ contact, onSaved }) {
     async save(fields) {
       const saved = await (contact ? changeContact(contact.id, fields) : addContact(fields));
       const invited = saved.email !== contact?.email;
-      showToast(invited ? t("contacts.invited", { email: saved.email }) : t("common.saved"));
+      showToast(t(invited ? "contacts.invited" : "common.saved"));
       onSaved();
     },
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import ErrorBoundary from "react-native-error-boundary";
 
+import Header from "~/components/Header";
 import { reportError } from "~/crashReports";
 import Fallback from "~/scenes/Fallback";
 
@@ -17,10 +18,23 @@ function Crashed({ resetError }) {
   );
 }
 
-/** Keeps a crash in `children` from taking the check-in button with it. */
-export default function CrashGuard({ children }) {
+function CrashedWithHeader(props) {
+  const { t } = useTranslation();
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onError={(error) => reportError(error, "screen")}>
+    <>
+      <Header title={t("common.appName")} />
+      <Crashed {...props} />
+    </>
+  );
+}
+
+/** Keeps a crash in `children` from taking the check-in button with it. `root` is above any header. */
+export default function CrashGuard({ root, children }) {
+  return (
+    <ErrorBoundary
+      FallbackComponent={root ? CrashedWithHeader : Crashed}
+      onError={(error) => reportError(error, "screen")}
+    >
       {children}
     </ErrorBoundary>
   );

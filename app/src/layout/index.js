@@ -20,7 +20,7 @@ export default function Layout() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaperProvider theme={theme.paper}>
           <StatusBar style="light" />
-          <CrashGuard>
+          <CrashGuard root>
             {/* A new container for each stage, so that no screen outlives its account's data. */}
             <NavigationContainer key={stage} theme={theme.navigation}>
               <RootStack stage={stage} />

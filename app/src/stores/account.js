@@ -7,6 +7,7 @@ import { loadClock } from "~/lib/clock";
 import { withLock } from "~/lib/lock";
 import { logUnexpected } from "~/lib/logger";
 import { tellOtherTabs } from "~/lib/otherTabs";
+import { removeSharedCopies } from "~/lib/saveFile";
 import { createApi, publicApi } from "~/network/api";
 import { clearNotifications } from "~/notifications/clear";
 import { SECRET_KEYS } from "~/storage/keys";
@@ -139,6 +140,7 @@ async function leave(tellServer, how) {
     await tellServer(account.api);
     await endSession(account, how).catch(fail);
     await clearNotifications();
+    removeSharedCopies();
   } catch (error) {
     if (error.status === 401) await endSession(account, { notice: "expired" });
     throw error;

@@ -17,10 +17,10 @@ import { confirm, showToast } from "~/stores/feedback";
 
 function Standing({ contact }) {
   const { t } = useTranslation();
-  const { id, name, email, status, mailFailing, invitedAt } = contact;
+  const { id, name, status, mailFailing, invitedAt } = contact;
   const invite = useAction(async () => {
     await inviteAgain(id);
-    showToast(t("contacts.invited", { email }));
+    showToast(t("contacts.invited"));
   });
   return (
     <>

@@ -14,6 +14,9 @@ import Text from "~/components/Text";
 import useEnergy from "~/hooks/useEnergy";
 import { SPACE, themedStyles } from "~/theme";
 
+// Three counters share the width, so their text can grow only this far.
+const MAX_SCALE = 1.4;
+
 function Counter({ icon, value, shown = value, label, testID }) {
   const styles = useStyles();
   const scale = useSharedValue(1);
@@ -27,11 +30,11 @@ function Counter({ icon, value, shown = value, label, testID }) {
     <View accessible style={styles.counter}>
       <Animated.View style={[styles.figure, swell]}>
         <Icon name={icon} size={20} tone="primary" />
-        <Text variant="heading" testID={testID}>
+        <Text variant="heading" maxFontSizeMultiplier={MAX_SCALE} testID={testID}>
           {shown}
         </Text>
       </Animated.View>
-      <Text variant="caption" tone="muted" center>
+      <Text variant="caption" tone="muted" center maxFontSizeMultiplier={MAX_SCALE}>
         {label}
       </Text>
     </View>
@@ -70,12 +73,11 @@ export default function Energy() {
 const useStyles = themedStyles(({ colors }) => ({
   energy: {
     flexDirection: "row",
-    flexWrap: "wrap",
     gap: SPACE.xs,
     paddingTop: SPACE.md,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  counter: { flexGrow: 1, alignItems: "center" },
+  counter: { flex: 1, alignItems: "center" },
   figure: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
 }));

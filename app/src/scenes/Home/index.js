@@ -2,6 +2,7 @@ import { isAlert } from "@living-alone/rules/timers";
 
 import Screen from "~/components/Screen";
 import CheckInButton from "~/containers/CheckInButton";
+import MedicalReviewPrompt from "~/containers/MedicalReviewPrompt";
 import PermissionBanner from "~/containers/PermissionBanner";
 import TrialNotice from "~/containers/TrialNotice";
 import useWatch from "~/hooks/useWatch";
@@ -24,6 +25,7 @@ export default function Home() {
       <Coverage />
       <PermissionBanner />
       <LostKeyBanner />
+      <MedicalReviewPrompt />
       <TrialNotice />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Screen from "~/components/Screen";
 import SubmitButton from "~/components/SubmitButton";
-import ProfileFields from "~/containers/ProfileFields";
+import { NameField, PhoneField } from "~/containers/ProfileFields";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import { showToast } from "~/stores/feedback";
@@ -24,7 +24,8 @@ export default function Profile() {
   const close = useLeaveGuard(form.formState.isDirty);
   return (
     <Screen testID="profile-screen" footer={<SubmitButton form={form} testID="profile-save" />}>
-      <ProfileFields control={form.control} />
+      <NameField control={form.control} />
+      <PhoneField control={form.control} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import Heading from "~/components/Heading";
 import Screen from "~/components/Screen";
 import SubmitButton from "~/components/SubmitButton";
 import Text from "~/components/Text";
-import ProfileFields from "~/containers/ProfileFields";
+import { NameField, PhoneField } from "~/containers/ProfileFields";
 import WindowPicker from "~/containers/WindowPicker";
 import useAction from "~/hooks/useAction";
 import useNow from "~/hooks/useNow";
@@ -32,8 +32,7 @@ export default function WindowStep({ onDone }) {
       testID="setup-window"
       footer={<SubmitButton form={form} label={t("common.continue")} testID="setup-next" />}
     >
-      <Heading variant="title">{t("setup.window.aboutYou")}</Heading>
-      <ProfileFields control={form.control} />
+      <NameField control={form.control} />
       <Heading variant="title">{t("setup.window.title")}</Heading>
       <Text>{t("settings.window.explanation")}</Text>
       <WindowPicker
@@ -42,6 +41,7 @@ export default function WindowStep({ onDone }) {
         start={now}
         timesTitle={t("settings.window.fromNow")}
       />
+      <PhoneField control={form.control} />
       <Button
         kind="quiet"
         label={t("setup.window.notYou", { email })}
