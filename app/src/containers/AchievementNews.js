@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import { t } from "~/i18n";
 import { formatList } from "~/i18n/format";
 import { logUnexpected } from "~/lib/logger";
-import { takeNewAchievements } from "~/stores/achievements";
+import { takeNewAchievements, useAchievements } from "~/stores/achievements";
 import { showToast, useFeedback } from "~/stores/feedback";
 import { useUser } from "~/stores/user";
 
@@ -13,7 +13,10 @@ import { useUser } from "~/stores/user";
 // and for the toast that says whether the check-in got through.
 async function announceNews() {
   const { me } = useUser.getState();
-  if (!me || AppState.currentState !== "active" || useFeedback.getState().toast) return;
+  const mustWait = AppState.currentState !== "active" || useFeedback.getState().toast;
+  // The first look says nothing, and one put off would take a fresh unlock for old news.
+  const isFirstLook = !useAchievements.getState().seen;
+  if (!me || (mustWait && !isFirstLook)) return;
   const codes = await takeNewAchievements(progressOf(me).unlocked);
   if (codes.length === 0) return;
   const names = formatList(codes.map((code) => t(`calendar.achievements.names.${code}`)));

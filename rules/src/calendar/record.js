@@ -50,7 +50,7 @@ export function spansOf({ pauses, alerts }, checkIns, currentZone) {
   ];
 }
 
-const RANK = ["warning", "emergency", "pauseStarted", undefined, "alertEnded", "pauseEnded"];
+const RANK = ["warning", "emergency", undefined, "alertEnded", "pauseStarted", "pauseEnded"];
 
 /** Check-ins and events as one list. A check-in comes before the end of the alert that it closed. */
 export const timelineOf = (checkIns, spans) =>

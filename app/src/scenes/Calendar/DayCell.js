@@ -15,7 +15,7 @@ const RING = 46;
 // Seven days share the screen's width, and two digits outgrow their disc beyond this.
 export const GRID_TEXT_SCALE = 1.4;
 
-const INKS = { checkedIn: "surface", unsynced: "safe", paused: "info" };
+const INKS = { checkedIn: "surface", unsynced: "safe", paused: "info", skipped: "text" };
 
 function lowerSignOf({ state, hasUnsynced, paused }) {
   if (hasUnsynced) return "unsynced";
@@ -55,7 +55,7 @@ function DayCell({ onOpen, ...day }) {
       )}
       {lowerSign && (
         <View style={[styles.sign, styles.lower]}>
-          <Icon {...SIGNS[lowerSign]} size={15} />
+          <Icon {...SIGNS[lowerSign]} size={17} />
         </View>
       )}
     </Tappable>

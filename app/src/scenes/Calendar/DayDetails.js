@@ -59,14 +59,18 @@ export default function DayDetails({ day, onClose }) {
   const badges = [paused && "paused", alert].filter(Boolean);
   return (
     <Dialog title={formatPeriod(date, "fullDay")} onClose={onClose} testID="calendar-details">
-      {badges.map((mark) => (
-        <Badge
-          key={mark}
-          icon={SIGNS[mark].name}
-          tone={SIGNS[mark].tone}
-          label={t(`calendar.legend.${mark}`)}
-        />
-      ))}
+      {badges.length > 0 && (
+        <View style={styles.badges}>
+          {badges.map((mark) => (
+            <Badge
+              key={mark}
+              icon={SIGNS[mark].name}
+              tone={SIGNS[mark].tone}
+              label={t(`calendar.legend.${mark}`)}
+            />
+          ))}
+        </View>
+      )}
       {count === 0 && <Text>{t(`calendar.day.none.${state}`)}</Text>}
       {timeline.map((entry, index) => (
         <Entry key={index} entry={entry} />
@@ -83,6 +87,7 @@ export default function DayDetails({ day, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   entry: { flexDirection: "row", gap: SPACE.md, paddingTop: SPACE.xs },
   words: { flex: 1 },
   close: { marginTop: SPACE.sm },

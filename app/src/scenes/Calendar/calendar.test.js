@@ -246,9 +246,11 @@ describe("achievements", () => {
 
   test("an unlock waits for a reader and for the check-in's toast, and is said once", async () => {
     const user = await world.signIn({ contacts: [] });
+    showToast("Welcome");
     render(<AchievementNews />);
     await waitFor(() => expect(useAchievements.getState().seen).toEqual({}));
     setAppState("background");
+    hideToast();
     await user.checkIn({ source: "nfc" });
     await sync();
     expect(toast()).toBeUndefined();

@@ -4,7 +4,7 @@ import { RADIUS, themedStyles } from "~/theme";
 export const SIGNS = {
   warning: { name: "alert", tone: "caution" },
   emergency: { name: "alert-octagon", tone: "danger" },
-  paused: { name: "pause-circle", tone: "info" },
+  paused: { name: "pause", tone: "info" },
   unsynced: { name: "cloud-upload", tone: "safe" },
   skipped: { name: "airplane", tone: "muted" },
 };
@@ -20,7 +20,7 @@ export const useShapes = themedStyles(({ colors, tones }) => ({
     borderColor: tones.safe.strong,
     borderWidth: 2,
   },
-  missed: { ...round, borderColor: colors.outline, borderWidth: 1.5, borderStyle: "dashed" },
+  missed: { ...round, borderColor: colors.outline, borderWidth: 2, borderStyle: "dashed" },
   paused: { borderRadius: RADIUS.md, backgroundColor: tones.info.tint },
   today: { ...round, borderColor: colors.primary, borderWidth: 3 },
 }));
