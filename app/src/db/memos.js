@@ -2,16 +2,28 @@
  * A record is the rules' `BLANK_MEMO` with `id`, `editedAt`, `sealedTitle` and `revision`. Revisions
  * rise across all memos at each edit, so they are also the order of the send queue.
  */
+import { hexToBytes } from "@noble/ciphers/utils.js";
 import { BLANK_MEMO } from "@living-alone/rules/memos/delivery";
 
-const recordOf = ({ state, ...row }) => ({ ...JSON.parse(state), ...row });
+// Blobs are read as hex. In a browser expo-sqlite gives a blob as a view of SQLite's own memory,
+// which the next row may overwrite.
+const bytesOf = (hex) => (hex ? hexToBytes(hex) : null);
+
+const RECORDS = "SELECT id, revision, hex(sealedTitle) AS title, state FROM memos";
+
+const recordOf = ({ id, revision, title, state }) => ({
+  ...JSON.parse(state),
+  id,
+  revision,
+  sealedTitle: bytesOf(title),
+});
 
 export const readRecords = async (db) =>
-  (await db.all("SELECT * FROM memos ORDER BY revision")).map(recordOf);
+  (await db.all(`${RECORDS} ORDER BY revision`)).map(recordOf);
 
 /** An id that is not stored gives a record that counts as deleted. */
 export async function readRecord(db, id) {
-  const row = await db.first("SELECT * FROM memos WHERE id = ?", [id]);
+  const row = await db.first(`${RECORDS} WHERE id = ?`, [id]);
   return row ? recordOf(row) : absentRecord(id);
 }
 
@@ -43,8 +55,10 @@ export const removeTitle = (tx, id) =>
   tx.run("UPDATE memos SET sealedTitle = NULL WHERE id = ?", [id]);
 
 const sealedIn = (table) => ({
-  read: async (db, id) =>
-    (await db.first(`SELECT sealed FROM ${table} WHERE id = ?`, [id]))?.sealed,
+  async read(db, id) {
+    const row = await db.first(`SELECT hex(sealed) AS hex FROM ${table} WHERE id = ?`, [id]);
+    return bytesOf(row?.hex);
+  },
   write: (db, id, sealed) => db.run(`INSERT OR REPLACE INTO ${table} VALUES (?, ?)`, [id, sealed]),
   remove: (db, id) => db.run(`DELETE FROM ${table} WHERE id = ?`, [id]),
 });
@@ -52,4 +66,7 @@ const sealedIn = (table) => ({
 export const bodies = sealedIn("memoBodies");
 export const drafts = sealedIn("memoDrafts");
 
-export const readDrafts = (db) => db.all("SELECT * FROM memoDrafts ORDER BY rowid DESC");
+export async function readDrafts(db) {
+  const rows = await db.all("SELECT id, hex(sealed) AS hex FROM memoDrafts ORDER BY rowid DESC");
+  return rows.map(({ id, hex }) => ({ id, sealed: bytesOf(hex) }));
+}

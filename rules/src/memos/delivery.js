@@ -110,10 +110,14 @@ export const afterWithdrawal = (memo) => ({
   withdrawn: true,
 });
 
-/** What would happen to the memo in an emergency now. `contacts` is null while they are unknown. */
+/**
+ * What would happen to the memo in an emergency now. `contacts` is null while they are unknown, and
+ * `memo.problem` is set if it can't be read here.
+ */
 export function statusOf(memo, contacts) {
   if (memo.pending === "erase") return "stillOnServer";
   if (!memo.deliver) return memo.withdrawn ? "withdrawn" : "private";
+  if (memo.problem && memo.version === null) return "undeliverable";
   if (memo.refusal) return "refused";
   if (memo.pending) return memo.version === null ? "notUploaded" : "changesNotUploaded";
   if (memo.keyId === null) return "undeliverable";
