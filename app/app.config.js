@@ -70,6 +70,7 @@ module.exports = {
     "./plugins/withoutPushVendors",
     "./plugins/withCrashlytics",
     linkHost && ["./plugins/withTagLinks", { host: linkHost }],
+    "./plugins/withoutReplayedTags",
     "expo-background-task",
     [
       "expo-build-properties",

@@ -152,6 +152,12 @@ describe("without Firebase files", () => {
     assert.equal(project.info.BGTaskSchedulerPermittedIdentifiers.length, 1);
   });
 
+  it("drops a tag's address that Android hands over again from Recents", () => {
+    const activity = project.read(`${ANDROID}/java/org/example/test/MainActivity.kt`);
+    const steps = activity.match(/FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY|super\.onCreate/g);
+    assert.deepEqual(steps, ["FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY", "super.onCreate"]);
+  });
+
   it("opens a tag's address on Android, and no other page of the server", () => {
     const filters = project.application.activity[0]["intent-filter"].filter((filter) =>
       filter.data?.some((data) => data.$["android:scheme"] === "https"),
