@@ -54,6 +54,7 @@ export default defineConfig([
 
   { ignores: ["app/**", "rules/**"], languageOptions: { globals: globals.nodeBuiltin } },
   { files: [...tests, ...appTooling], languageOptions: { globals: globals.node } },
+  { files: ["app/public/*.js"], languageOptions: { globals: globals.serviceworker } },
   // Callbacks given to Playwright run in the page.
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
   { files: tests.map((glob) => ["app/**", glob]), languageOptions: { globals: globals.jest } },

@@ -29,6 +29,9 @@ const REFUSED = [
   ["app/src/a.js", "Object.groupBy([], String);", "no-restricted-properties"],
   ["app/src/a.js", "crypto.randomUUID();", "no-restricted-globals"],
   ["app/src/a.js", "console.log(1);", "no-console"],
+  ["app/src/scenes/A/index.js", 'import "~/network/api";', "import/no-restricted-paths"],
+  ["app/src/containers/A.js", 'import "~/db";', "import/no-restricted-paths"],
+  ["app/src/components/A.js", 'import "~/stores/session";', "import/no-restricted-paths"],
   ["app/src/scenes/A/index.js", 'import "axios";', "no-restricted-imports"],
   [
     "app/src/components/A.js",

@@ -88,8 +88,8 @@ await main(async () => {
 
   const jobs = [];
   const notRun = [];
-  for (const { name, needs, jobs: listJobs } of chosen) {
-    const advice = needs && adviceIfMissing(needs);
+  for (const { name, needs = [], jobs: listJobs } of chosen) {
+    const advice = needs.map(adviceIfMissing).filter(Boolean).join(" ");
     const counts = process.env.CI === "true" ? { failed: 1 } : { skipped: 1 };
     if (advice) notRun.push({ suite: name, advice, ...counts });
     else jobs.push(...listJobs().map((job) => ({ ...job, suite: name })));

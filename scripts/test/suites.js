@@ -30,17 +30,17 @@ export const suites = [
   { name: "bundles", jobs: () => [testFile("scripts/checks/bundles.test.js")] },
   {
     name: "browser",
-    needs: "chromium",
+    needs: ["chromium", "curl"],
     jobs: () => testFiles("e2e", { skip: /^acceptance$/, env: withWebBuild }),
   },
   {
     name: "faults",
-    needs: "postgresql",
+    needs: ["postgresql"],
     jobs: () => testFiles("server/faults", { env: withPostgres }),
   },
   {
     name: "postgres",
-    needs: "postgresql",
+    needs: ["postgresql"],
     jobs: () => testFiles("server", { skip: NOT_FAULTS, env: withPostgres }),
   },
   { name: "prebuild", jobs: () => [testFile("scripts/checks/prebuild.test.js")] },

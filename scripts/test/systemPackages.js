@@ -11,6 +11,7 @@ const PROGRAMS = {
     find: findChromium,
     advice: "Install Chromium or Chrome (Debian: chromium fonts-noto-cjk), or set CHROMIUM_PATH.",
   },
+  curl: { find: () => findOnPath("curl"), advice: "Install curl." },
   postgresql: {
     find: findPostgresBinDir,
     advice: "Install PostgreSQL (Debian: postgresql), or set POSTGRES_BIN_DIR.",
