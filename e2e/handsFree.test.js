@@ -40,13 +40,14 @@ const setHidden = (page, hidden) =>
 
 const notifications = (page) =>
   page.evaluate(async () => {
-    const worker = await navigator.serviceWorker.getRegistration();
+    const worker = await navigator.serviceWorker.getRegistration("/notifications/");
     return ((await worker?.getNotifications()) ?? []).map(({ title, body }) => `${title} ${body}`);
   });
 
 test("a page in the background reminds, and the voice guide's request answers it", async (t) => {
   const phone = await openPhone(t, {
     permissions: ["notifications", "clipboard-read", "clipboard-write"],
+    serviceWorkers: "allow",
   });
   const { page, server } = phone;
   const call = await startMonitoring(phone, { windowHours: 6 });
@@ -68,6 +69,11 @@ test("a page in the background reminds, and the voice guide's request answers it
     (await notifications(page)).join("\n"),
     /^Are you all right\? .* will be told on .*$/,
   );
+
+  const offlineWorker = await page.evaluate(
+    async () => (await navigator.serviceWorker.ready).active.scriptURL,
+  );
+  assert.match(offlineWorker, /service-worker\.js$/);
 
   assert.deepEqual(await curl(request), { message: "You're checked in. Glad you're safe." });
   assert.equal((await call("GET", "/checkins")).at(-1).source, "shortcut");

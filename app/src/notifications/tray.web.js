@@ -3,6 +3,9 @@ import { isOnScreen } from "~/lib/foreground";
 import { logUnexpected } from "~/lib/logger";
 import { onNewsFromOtherTabs } from "~/lib/otherTabs";
 
+// A scope holds one service worker, and "/" has the one that keeps the app's files.
+const SCOPE = "/notifications/";
+
 const timers = new Map();
 let divert = () => {};
 
@@ -12,12 +15,24 @@ export const MAY_LOSE_ALARMS = false;
 
 export async function prepareTray() {}
 
+async function startWorker() {
+  const registration = await navigator.serviceWorker.register("/notifications-worker.js", {
+    scope: SCOPE,
+  });
+  while (!registration.active) {
+    const starting = registration.installing ?? registration.waiting;
+    await new Promise((resolve) =>
+      starting.addEventListener("statechange", resolve, { once: true }),
+    );
+  }
+  return registration;
+}
+
 export async function showNow(notification) {
   const { id, kind, title, body, silent } = notification;
   if (kind === "reminder" && isOnScreen()) return divert(notification);
   if (window.Notification?.permission !== "granted") return;
-  await navigator.serviceWorker.register("/notifications-worker.js");
-  const worker = await navigator.serviceWorker.ready;
+  const worker = await startWorker();
   await worker.showNotification(title, {
     body,
     silent,
@@ -47,7 +62,7 @@ export const listScheduled = async () =>
 
 // Private windows may have no service workers.
 async function findShown(filter) {
-  const worker = await navigator.serviceWorker?.getRegistration();
+  const worker = await navigator.serviceWorker?.getRegistration(SCOPE);
   return (await worker?.getNotifications(filter)) ?? [];
 }
 
