@@ -1,4 +1,6 @@
 /** "I'm safe" on a notification. */
+import { MINUTE } from "@living-alone/rules/time";
+
 import { checkInWithFeedback } from "~/containers/CheckInButton";
 import { readCached, writeCached } from "~/db/cache";
 import { isOnScreen } from "~/lib/foreground";
@@ -13,6 +15,8 @@ import { checkIn } from "~/stores/checkIn";
 import { currentAccount, useSession } from "~/stores/session";
 
 const REMEMBERED = 20;
+// An app that is suspended before it has saved a tap would date it to whenever it is woken.
+const SUSPENDED_AFTER = 5 * MINUTE;
 
 const report = (error) => logUnexpected(error, "answering");
 
@@ -49,11 +53,17 @@ async function checkInFrom(id, { opensApp, doubtful }) {
  * `shownAt` tells apart notifications that share an id. A `doubtful` tap, which may have been made
  * long ago, is only asked for again.
  */
-export const answerNotification = (id, tap = {}) =>
-  withLock("answering", async () => {
+export function answerNotification(id, tap = {}) {
+  const heardAt = Date.now();
+  return withLock("answering", async () => {
     if (await isRepeated(id, tap.shownAt)) return;
+    const doubtful = tap.doubtful || Date.now() - heardAt > SUSPENDED_AFTER;
     // Android leaves a notification up when its button is pressed.
-    const [notice] = await Promise.all([checkInFrom(id, tap), dismiss(id).catch(report)]);
+    const [notice] = await Promise.all([
+      checkInFrom(id, { ...tap, doubtful }),
+      dismiss(id).catch(report),
+    ]);
     if (notice) await showNotice(notice);
     await refreshNotifications();
   }).catch(report);
+}

@@ -244,6 +244,17 @@ describe("“I'm safe” on a notification", () => {
     expect(await checkInsOf(other)).toEqual(["button", "notification"]);
   });
 
+  test("is not dated to when a suspended app is woken", async () => {
+    const user = await remindedWhileClosed();
+    const wokenAt = Date.now() + HOUR;
+    app.launch();
+    const answered = localChannel.onAction(shown()[0].id);
+    const clock = jest.spyOn(Date, "now").mockReturnValue(wokenAt);
+    await answered.finally(() => clock.mockRestore());
+    expect(titles()).toContain("Please tap “I'm safe” again");
+    expect(await checkInsOf(user)).toEqual(["button"]);
+  });
+
   if (!android) {
     test("is not trusted from a launch that may be hours old", async () => {
       const user = await remindedWhileClosed({ shownAt: Date.now() - 7 * HOUR });
