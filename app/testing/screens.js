@@ -17,4 +17,6 @@ export const type = async (testID, text) =>
 export const see = (testID, text = /.*/) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text, { exact: false }));
 
-export const gone = (testID) => waitFor(() => expect(screen.queryByTestId(testID)).toBeNull());
+// A count, because printing an element for each failed try takes seconds.
+export const gone = (testID) =>
+  waitFor(() => expect(screen.queryAllByTestId(testID).length).toBe(0));
