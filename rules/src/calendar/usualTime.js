@@ -20,15 +20,13 @@ const minutesFrom = (start, end) =>
 export function usualTime(checkIns) {
   if (checkIns.length === 0) return null;
   const minutes = checkIns.map(minuteOf);
-  const { centre, offsets } = minutes
+  const { centre, near } = [...new Set(minutes)]
     .map((centre) => ({
       centre,
-      offsets: minutes
-        .map((minute) => minutesFrom(centre, minute))
-        .filter((offset) => Math.abs(offset) <= NEAR),
+      near: minutes.filter((minute) => Math.abs(minutesFrom(centre, minute)) <= NEAR),
     }))
-    .reduce((busiest, next) => (next.offsets.length > busiest.offsets.length ? next : busiest));
-  offsets.sort((a, b) => a - b);
+    .reduce((busiest, next) => (next.near.length > busiest.near.length ? next : busiest));
+  const offsets = near.map((minute) => minutesFrom(centre, minute)).sort((a, b) => a - b);
   const middle = (offsets.length - 1) / 2;
   const usual = centre + (offsets[Math.floor(middle)] + offsets[Math.ceil(middle)]) / 2;
   return toIso(Math.round(usual / STEP) * STEP * MINUTE).slice(11, 16);

@@ -1,12 +1,11 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Tappable from "~/components/Tappable";
-import Text from "~/components/Text";
-import { SIGNS, useShapes } from "~/scenes/Calendar/marks";
+import { SIGNS, shapesOf } from "~/scenes/Calendar/marks";
 import { daySentence } from "~/scenes/Calendar/words";
-import { RADIUS, themedStyles } from "~/theme";
+import { RADIUS, themedStyles, TYPE } from "~/theme";
 
 const HEIGHT = 50;
 const DISC = 36;
@@ -15,17 +14,14 @@ const RING = 46;
 // Seven days share the screen's width, and two digits outgrow their disc beyond this.
 export const GRID_TEXT_SCALE = 1.4;
 
-const INKS = { checkedIn: "surface", unsynced: "safe", paused: "info", skipped: "text" };
-
 function lowerSignOf({ state, hasUnsynced, paused }) {
   if (hasUnsynced) return "unsynced";
   if (state === "skipped") return state;
   return paused ? "paused" : null;
 }
 
-function DayCell({ onOpen, ...day }) {
-  const styles = useStyles();
-  const shapes = useShapes();
+/** It is handed its styles, so that a month watches the theme once and not three times a day. */
+function DayCell({ styles, onOpen, ...day }) {
   const { date, state, isToday, alert, joinsBefore, joinsAfter } = day;
   const lowerSign = lowerSignOf(day);
   return (
@@ -36,14 +32,13 @@ function DayCell({ onOpen, ...day }) {
       testID={`calendar-day-${date}`}
     >
       {(joinsBefore || joinsAfter) && (
-        <View style={[styles.band, joinsBefore && styles.before, joinsAfter && styles.after]} />
+        <View style={[styles.band, joinsBefore && styles.toLeft, joinsAfter && styles.toRight]} />
       )}
-      {isToday && <View style={[styles.ring, shapes.today]} />}
-      <View style={[styles.disc, shapes[state]]}>
+      {isToday && <View style={[styles.ring, styles.today]} />}
+      <View style={[styles.disc, styles[state]]}>
         <Text
-          variant={isToday || state in INKS ? "label" : "body"}
-          tone={INKS[state] ?? (isToday ? "primary" : "muted")}
           maxFontSizeMultiplier={GRID_TEXT_SCALE}
+          style={styles[`${state}Ink`] ?? (isToday ? styles.todayInk : styles.ink)}
         >
           {Number(date.slice(8))}
         </Text>
@@ -66,7 +61,14 @@ export default memo(DayCell);
 
 const centred = { alignItems: "center", justifyContent: "center" };
 
-const useStyles = themedStyles(({ colors, tones }) => ({
+export const useDayStyles = themedStyles(({ colors, tones }) => ({
+  ...shapesOf({ colors, tones }),
+  ink: { ...TYPE.body, color: colors.muted },
+  todayInk: { ...TYPE.label, color: colors.primary },
+  checkedInInk: { ...TYPE.label, color: colors.surface },
+  unsyncedInk: { ...TYPE.label, color: tones.safe.strong },
+  pausedInk: { ...TYPE.label, color: tones.info.strong },
+  skippedInk: { ...TYPE.body, color: colors.text },
   cell: { ...centred, flex: 1, height: HEIGHT },
   band: {
     position: "absolute",
@@ -76,8 +78,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     backgroundColor: tones.safe.strong,
     opacity: 0.2,
   },
-  before: { left: 0 },
-  after: { right: 0 },
+  toLeft: { left: 0 },
+  toRight: { right: 0 },
   ring: { position: "absolute", width: RING, height: RING, backgroundColor: colors.surface },
   disc: { ...centred, width: DISC, height: DISC },
   sign: {

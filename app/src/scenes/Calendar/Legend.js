@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
-import { SIGNS, useShapes } from "~/scenes/Calendar/marks";
+import { SIGNS, shapesOf } from "~/scenes/Calendar/marks";
 import { SPACE, themedStyles } from "~/theme";
 
 const MARKS = ["checkedIn", "today", "missed", "paused", "warning", "emergency", "unsynced"];
@@ -13,7 +13,6 @@ const MARKS = ["checkedIn", "today", "missed", "paused", "warning", "emergency",
 function Legend({ withSkipped }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const shapes = useShapes();
   return (
     <View aria-hidden style={styles.legend} testID="calendar-legend">
       {[...MARKS, ...(withSkipped ? ["skipped"] : [])].map((mark) => (
@@ -21,7 +20,7 @@ function Legend({ withSkipped }) {
           {SIGNS[mark] ? (
             <Icon {...SIGNS[mark]} size={18} />
           ) : (
-            <View style={[styles.shape, shapes[mark]]} />
+            <View style={[styles.shape, styles[mark]]} />
           )}
           <Text variant="caption" tone="muted" style={styles.name}>
             {t(`calendar.legend.${mark}`)}
@@ -34,7 +33,8 @@ function Legend({ withSkipped }) {
 
 export default memo(Legend);
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, tones }) => ({
+  ...shapesOf({ colors, tones }),
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -2,16 +2,17 @@ import { weeksOf } from "@living-alone/rules/calendar/grid";
 import { StyleSheet, View } from "react-native";
 
 import Text from "~/components/Text";
-import DayCell, { GRID_TEXT_SCALE } from "~/scenes/Calendar/DayCell";
+import DayCell, { GRID_TEXT_SCALE, useDayStyles } from "~/scenes/Calendar/DayCell";
 import { weekdayNames, weekStart } from "~/scenes/Calendar/words";
 import { SPACE } from "~/theme";
 
 // Cells are keyed by their place, so that a new month updates them instead of making them anew.
 export default function MonthGrid({ month, days, onOpen }) {
+  const dayStyles = useDayStyles();
   function cell(date, weekday) {
     if (!date) return <View key={weekday} style={styles.column} />;
     const { timeline: _timeline, ...day } = days[date];
-    return <DayCell key={weekday} {...day} onOpen={onOpen} />;
+    return <DayCell key={weekday} {...day} styles={dayStyles} onOpen={onOpen} />;
   }
   return (
     <View testID="calendar-grid">

@@ -1,4 +1,4 @@
-import { useDeferredValue, useLayoutEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -62,10 +62,7 @@ function Export() {
 }
 
 export default function Calendar({ navigation }) {
-  useLayoutEffect(
-    () => navigation.setOptions({ headerRight: () => <TodayButton /> }),
-    [navigation],
-  );
+  useEffect(() => navigation.setOptions({ headerRight: () => <TodayButton /> }), [navigation]);
   // The month is drawn first, and what lies below it a moment later.
   const showsRest = useDeferredValue(true, false);
   return (

@@ -1,4 +1,4 @@
-import { RADIUS, themedStyles } from "~/theme";
+import { RADIUS } from "~/theme";
 
 /** The small signs on a day, which the legend and the day's list repeat. */
 export const SIGNS = {
@@ -12,7 +12,7 @@ export const SIGNS = {
 const round = { borderRadius: RADIUS.round };
 
 /** A day's shape, by its state. Each can be told from the others without colour. */
-export const useShapes = themedStyles(({ colors, tones }) => ({
+export const shapesOf = ({ colors, tones }) => ({
   checkedIn: { ...round, backgroundColor: tones.safe.strong },
   unsynced: {
     ...round,
@@ -23,4 +23,4 @@ export const useShapes = themedStyles(({ colors, tones }) => ({
   missed: { ...round, borderColor: colors.outline, borderWidth: 2, borderStyle: "dashed" },
   paused: { borderRadius: RADIUS.md, backgroundColor: tones.info.tint },
   today: { ...round, borderColor: colors.primary, borderWidth: 3 },
-}));
+});

@@ -1,14 +1,23 @@
 import moment from "moment-timezone";
 
-import { t } from "~/i18n";
+import { currentLanguage, t } from "~/i18n";
 import { momentLocale } from "~/i18n/format";
+
+const phrases = new Map();
+
+// A month asks for the same few phrases over a hundred times, which is slow enough to feel.
+function phrase(key, count) {
+  const id = `${currentLanguage()} ${key} ${count}`;
+  if (!phrases.has(id)) phrases.set(id, t(key, { count }));
+  return phrases.get(id);
+}
 
 /** Words for a date, a month or a year, by the name of a pattern in the locale file. */
 export const formatPeriod = (period, pattern) =>
   moment
     .utc(Date.parse(period))
     .locale(momentLocale())
-    .format(t(`calendar.formats.${pattern}`));
+    .format(phrase(`calendar.formats.${pattern}`));
 
 export const weekStart = () => moment.localeData(momentLocale()).firstDayOfWeek();
 
@@ -21,18 +30,19 @@ const SPOKEN_STATES = ["missed", "skipped", "unknown", "open"];
 
 /** "Tuesday 5 January, checked in twice" */
 export function daySentence({ date, state, count, isToday, hasUnsynced, paused, alert }) {
-  const times = count === 2 ? t("calendar.spoken.twice") : t("calendar.spoken.times", { count });
+  const times =
+    count === 2 ? phrase("calendar.spoken.twice") : phrase("calendar.spoken.times", count);
   return [
-    isToday && t("calendar.today"),
+    isToday && phrase("calendar.today"),
     formatPeriod(date, "day"),
     count > 0 && times,
-    SPOKEN_STATES.includes(state) && t(`calendar.spoken.${state}`),
-    hasUnsynced && t("calendar.spoken.unsynced"),
-    paused && t("calendar.spoken.paused"),
-    alert && t(`calendar.spoken.${alert}`),
+    SPOKEN_STATES.includes(state) && phrase(`calendar.spoken.${state}`),
+    hasUnsynced && phrase("calendar.spoken.unsynced"),
+    paused && phrase("calendar.spoken.paused"),
+    alert && phrase(`calendar.spoken.${alert}`),
   ]
     .filter(Boolean)
-    .join(t("calendar.spoken.separator"));
+    .join(phrase("calendar.spoken.separator"));
 }
 
 /** "Los Angeles time (UTC-08:00)" */
