@@ -12,9 +12,21 @@ import { loadFacts } from "./facts.js";
 import { WRITERS } from "./letters.js";
 import { dataOf } from "./queue.js";
 import { countAlarms, dropRows, stillHeld } from "./settle.js";
+import { TEMPLATES } from "./templates.js";
 
 // Leases tell a live sender from a dead one, so they run on the real time whatever the clock says.
 export const LEASE = 20 * SECOND;
+
+export async function earliestIn({ db }, lane) {
+  const row = await db
+    .selectFrom("outbox")
+    .select("dueAt")
+    .where("lane", "=", lane)
+    .orderBy("dueAt")
+    .limit(1)
+    .executeTakeFirst();
+  return row?.dueAt ?? Infinity;
+}
 
 /**
  * The due rows that nobody is sending. A contact's mail keeps its order, across servers too: a row
@@ -58,7 +70,8 @@ async function freeRows({ database, db, now }, lane, limit) {
 async function writeLetters(work, rows) {
   const factsOf = await loadFacts(work, rows);
   return rows.map((row) => {
-    if (row.withdrawn || row.giveUpAt < work.now) return { row };
+    const spoilt = TEMPLATES[row.template].perishable && row.giveUpAt < work.now;
+    if (row.withdrawn || spoilt) return { row };
     const facts = factsOf(row);
     const links = [];
     const link = (kind) => {

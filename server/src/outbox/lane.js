@@ -1,6 +1,6 @@
 import { composeEmail } from "../emails/index.js";
 import { startLoop } from "../lib/loop.js";
-import { claimLetters, LEASE, renewLeases } from "./claim.js";
+import { claimLetters, earliestIn, LEASE, renewLeases } from "./claim.js";
 import { settleLetters } from "./settle.js";
 import { TEMPLATES } from "./templates.js";
 
@@ -25,6 +25,7 @@ export function startLane(services, { lane, connections, givesWay }) {
   const sending = new Map();
   let waiting = [];
   let unrecorded = [];
+  let moreIsDue = false;
   let stopping = false;
 
   const finish = (letter, outcome, error) =>
@@ -76,9 +77,12 @@ export function startLane(services, { lane, connections, givesWay }) {
     const room =
       Math.min(LARGEST_BATCH, connections - sending.size + 2 * justTried) - waiting.length;
     if (room <= 0 || stopping) return undefined;
+    // Most rounds find nothing, and this is far cheaper than a claim.
+    if (!moreIsDue && (await earliestIn(services, lane)) > services.clock.now()) return undefined;
     if (givesWay()) return FRESH_FOR / 10;
 
     const { letters, seen } = await claimLetters(services, lane, room);
+    moreIsDue = seen === room;
     const claimedAt = performance.now();
     waiting = waiting.concat(letters.map((letter) => ({ ...letter, claimedAt })));
     dispatch();
@@ -89,7 +93,7 @@ export function startLane(services, { lane, connections, givesWay }) {
 
   return {
     wake: loop.wake,
-    hasBacklog: () => waiting.length > 0,
+    hasBacklog: () => moreIsDue || waiting.length > 0,
     /** Lets the sends that have begun finish, and records them. */
     async stop() {
       stopping = true;

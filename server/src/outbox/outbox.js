@@ -1,21 +1,12 @@
-import { clearLeases } from "./claim.js";
+import { clearLeases, earliestIn } from "./claim.js";
 import { startLane } from "./lane.js";
 import { LANES } from "./templates.js";
 
-export async function earliestMail({ db }) {
-  const times = [];
+export async function earliestMail(services) {
   // One query a lane, since that is how the index is ordered.
-  for (const lane of Object.keys(LANES)) {
-    const row = await db
-      .selectFrom("outbox")
-      .select("dueAt")
-      .where("lane", "=", lane)
-      .orderBy("dueAt")
-      .limit(1)
-      .executeTakeFirst();
-    times.push(row?.dueAt ?? Infinity);
-  }
-  return Math.min(...times);
+  return Math.min(
+    ...(await Promise.all(Object.keys(LANES).map((lane) => earliestIn(services, lane)))),
+  );
 }
 
 export async function startOutbox(services) {

@@ -113,3 +113,15 @@ test('an alert whose answer was lost is followed by "resolved"', async (t) => {
   await server.liveHours(1);
   assert.deepEqual(server.arrived(contact.email), ["warning", "resolved"]);
 });
+
+test("mail that waited three days for a server to run is still sent", async (t) => {
+  const { server, user, contact } = await contactWhoseMail(t, (minute) =>
+    minute === 60 ? "refuse" : "accept",
+  );
+  await server.passHours(6);
+  await server.passHours(1);
+  await user.call("PUT", "/me", { pausedUntil: new Date(server.clock.now() + 100 * HOUR) });
+  assert.deepEqual(await contact.heard(), ["warning"]);
+  await server.passHours(72);
+  assert.deepEqual(await contact.heard(), ["warning", "resolved"]);
+});

@@ -1,14 +1,15 @@
 /**
  * How each email is handled. `kind` is its X-Message-Kind. `event` makes it part of the user's alert
  * history. `persistent` starts it over every hour after it has failed, for as long as it holds.
+ * `perishable` drops it unsent at its `giveUpAt`; any other is tried however long no server ran.
  */
 export const TEMPLATES = {
   warning: { kind: "warning", lane: "alerts", event: true, persistent: true },
   emergency: { kind: "emergency", lane: "alerts", event: true, persistent: true },
   resolved: { kind: "resolved", lane: "alerts", event: true, persistent: true },
   handling: { kind: "handling", lane: "alerts" },
-  ended: { kind: "ended", lane: "alerts", persistent: true },
-  code: { kind: "code", lane: "codes" },
+  ended: { kind: "ended", lane: "alerts", persistent: true, perishable: true },
+  code: { kind: "code", lane: "codes", perishable: true },
   nudge: { kind: "reminder", lane: "other", event: true },
   contactsAlerted: { kind: "reminder", lane: "other", event: true },
   invite: { kind: "invite", lane: "other" },
