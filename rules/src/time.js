@@ -24,7 +24,9 @@ export const localTime = (at, timeZone) => wallClock(at, timeZone).slice(11, 16)
 export const daysBetween = (earlierDate, laterDate) =>
   (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY;
 
-export const isDate = (text) => moment.utc(text, "YYYY-MM-DD", true).isValid();
+/** Parsing rolls 30 February over into March, so only a real date comes back the same. */
+export const isDate = (text) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && Boolean(new Date(text).toJSON()?.startsWith(text));
 
 export const toIso = (at) => (at === null ? null : new Date(at).toISOString());
 

@@ -54,12 +54,21 @@ async function alertView(services, user) {
   };
 }
 
-/** The answer of `GET /me`. The route's schema, `userFields`, keeps the row's other columns out. */
+/** The answer of `GET /me`. */
 export async function userView(services, user, token) {
   const now = services.clock.now();
   const progress = JSON.parse(user.progress);
   return {
-    ...user,
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    phone: user.phone,
+    locale: user.locale,
+    timeZone: user.timeZone,
+    windowHours: user.windowHours,
+    quietStart: user.quietStart,
+    quietEnd: user.quietEnd,
+    state: user.state,
     lastCheckInAt: toIso(user.lastCheckInAt),
     pausedUntil: toIso(user.pausedUntil),
     resumedAt: toIso(user.resumedAt),
@@ -70,8 +79,8 @@ export async function userView(services, user, token) {
     pushToken: token.pushToken,
     now: toIso(now),
     energy: {
-      ...energyOn(progress, localDate(now, user.timeZone)),
       recentDays: progress.recentDays,
+      ...energyOn(progress, localDate(now, user.timeZone)),
     },
     achievements: ACHIEVEMENT_CODES.map((code) => ({
       code,

@@ -4,6 +4,7 @@ import { NO_PROGRESS } from "@living-alone/rules/energy";
 import { isTimeZone } from "@living-alone/rules/time";
 import { NEW_WATCH } from "@living-alone/rules/timers";
 
+import { lockRows } from "../db/rows.js";
 import { unauthorized } from "../http/errors.js";
 import { transact } from "../work.js";
 
@@ -27,18 +28,8 @@ export const newUser = ({ email, locale, now }) => ({
 export const findUser = ({ db }, id) =>
   db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirst();
 
-/**
- * Whatever changes an account locks its user's row first, so changes to one account take turns. The
- * fixed order keeps two batches from waiting for each other.
- */
-export const lockUsers = ({ db }, ids) =>
-  db
-    .selectFrom("users")
-    .selectAll()
-    .where("id", "in", ids)
-    .orderBy("id")
-    .forNoKeyUpdate()
-    .execute();
+/** Whatever changes an account locks its user's row first, so changes to one account take turns. */
+export const lockUsers = ({ db }, ids) => lockRows(db, "users", ids);
 
 /** Runs `task(work, user)` in a transaction that holds the account, and tells its devices after. */
 export const changeAccount = (services, userId, task) =>

@@ -1,18 +1,28 @@
 /** Statements over many rows at once. Each does nothing when given nothing. */
-import { chunks } from "../lib/collections.js";
+import { CompiledQuery } from "kysely";
 
-// Keeps the widest table under both databases' limits on parameters.
-const ROWS_PER_STATEMENT = 500;
+import { bulkSql } from "./bulkSql.js";
 
-export async function insertRows(db, table, rows) {
-  for (const chunk of chunks(rows, ROWS_PER_STATEMENT)) {
-    await db.insertInto(table).values(chunk).execute();
-  }
-}
+const run = async (db, [text, parameters]) =>
+  (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
 
 export const selectRows = async (db, table, column, values) =>
-  values.length === 0 ? [] : db.selectFrom(table).selectAll().where(column, "in", values).execute();
+  values.length === 0 ? [] : run(db, bulkSql(db).select(table, column, values));
 
+/** Selects by id, and holds the rows until the transaction ends. The fixed order prevents deadlocks. */
+export const lockRows = (db, table, ids) => run(db, bulkSql(db).lock(table, ids));
+
+/** Every row has the columns of the first. */
+export async function insertRows(db, table, rows) {
+  if (rows.length > 0) await run(db, bulkSql(db).insert(table, Object.keys(rows[0]), rows));
+}
+
+/** Writes each row's own values of `columns`, by id. */
+export async function saveRows(db, table, rows, columns) {
+  if (rows.length > 0) await run(db, bulkSql(db).save(table, columns, rows));
+}
+
+/** Makes the same `changes` to every row. */
 export async function updateRows(db, table, ids, changes) {
   if (ids.length > 0) await db.updateTable(table).set(changes).where("id", "in", ids).execute();
 }
@@ -21,14 +31,10 @@ export async function deleteRows(db, table, ids) {
   if (ids.length > 0) await db.deleteFrom(table).where("id", "in", ids).execute();
 }
 
-/** Inserts whole rows; those whose `key` exists get only `columns` written. */
-export async function upsertRows(db, table, rows, { key, columns }) {
-  if (rows.length === 0) return;
-  const incoming = (eb) =>
-    Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));
-  await db
+/** Writes `values` to the row that has the columns of `key`, making it if need be. */
+export const upsertRow = (db, table, key, values) =>
+  db
     .insertInto(table)
-    .values(rows)
-    .onConflict((conflict) => conflict.columns(key).doUpdateSet(incoming))
+    .values({ ...key, ...values })
+    .onConflict((conflict) => conflict.columns(Object.keys(key)).doUpdateSet(values))
     .execute();
-}

@@ -19,6 +19,22 @@ class TransactionalDialect extends SqliteDialect {
   }
 }
 
+// Lists of ids make statements of every length, so the cache starts afresh when it is full.
+const MOST_STATEMENTS = 300;
+
+/** Kysely prepares each statement anew, which costs more than running most of them. */
+function reusingStatements(connection) {
+  const statements = new Map();
+  return {
+    close: () => connection.close(),
+    prepare(text) {
+      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      if (!statements.has(text)) statements.set(text, connection.prepare(text));
+      return statements.get(text);
+    },
+  };
+}
+
 export function openSqlite(file) {
   const connection = new Database(file, { timeout: BUSY_TIMEOUT });
   connection.pragma("journal_mode = WAL");
@@ -27,7 +43,7 @@ export function openSqlite(file) {
   connection.pragma("secure_delete = ON");
 
   const db = new Kysely({
-    dialect: new TransactionalDialect({ database: connection }),
+    dialect: new TransactionalDialect({ database: reusingStatements(connection) }),
     plugins: [withoutRowLocks],
   });
   const changes = new EventEmitter();

@@ -14,12 +14,26 @@ export async function isolatingFailures(items, runBatch) {
   }
 }
 
-/** Turns a function of many items into a function of one. Calls that arrive together share a run. */
+// A run that waits for a lock must not hold up the calls of other users for long.
+const LONGEST_GATHERING = 25;
+
+/**
+ * Turns a function of many items into a function of one. Calls that arrive together, or while the
+ * last run is still going, share a run: the busier the server, the less each call costs.
+ */
 export function batched(runBatch) {
-  const loader = new DataLoader((items) => isolatingFailures(items, runBatch), {
+  let lastRun = Promise.resolve();
+  function afterLastRun(dispatch) {
+    const gathered = new Promise((resolve) => {
+      const timer = setTimeout(resolve, LONGEST_GATHERING);
+      lastRun.then(() => resolve(clearTimeout(timer)));
+    });
+    gathered.then(() => setImmediate(dispatch));
+  }
+  const loader = new DataLoader((items) => (lastRun = isolatingFailures(items, runBatch)), {
     cache: false,
     maxBatchSize: 100,
-    batchScheduleFn: setImmediate,
+    batchScheduleFn: afterLastRun,
   });
   return (item) => loader.load(item);
 }

@@ -1,19 +1,16 @@
 import { toIso } from "@living-alone/rules/time";
 
-import { selectRows, upsertRows } from "../db/rows.js";
+import { selectRows, upsertRow } from "../db/rows.js";
 import { indexBy } from "../lib/collections.js";
 
 const boundTo = (userId) => `medical/${userId}`;
 
 export const saveMedical = ({ db, keys, now }, userId, profile) =>
-  upsertRows(
+  upsertRow(
     db,
     "medicalProfiles",
-    [{ userId, sealed: keys.seal(profile, boundTo(userId)), updatedAt: now }],
-    {
-      key: ["userId"],
-      columns: ["sealed", "updatedAt"],
-    },
+    { userId },
+    { sealed: keys.seal(profile, boundTo(userId)), updatedAt: now },
   );
 
 export const eraseMedical = ({ db }, userId) =>

@@ -4,7 +4,7 @@ import { memoSchema } from "@living-alone/rules/schemas";
 import { fromIso } from "@living-alone/rules/time";
 import { check } from "@living-alone/rules/validation";
 
-import { upsertRows } from "../db/rows.js";
+import { upsertRow } from "../db/rows.js";
 import { invalid, Refusal } from "../http/errors.js";
 
 /** A damaged list of recipients means nobody: it must neither stop an alert nor widen a release. */
@@ -89,10 +89,7 @@ export async function saveMemo(work, { userId, id, contactIds, replaces, envelop
     // It serves as the version, so it rises even when the clock does not.
     updatedAt: Math.max(work.now, (storedAt ?? -Infinity) + 1),
   };
-  await upsertRows(work.db, "memos", [{ userId, id, ...columns }], {
-    key: ["userId", "id"],
-    columns: Object.keys(columns),
-  });
+  await upsertRow(work.db, "memos", { userId, id }, columns);
   return { id, contactIds, updatedAt: columns.updatedAt };
 }
 

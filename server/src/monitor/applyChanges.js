@@ -4,7 +4,7 @@ import { cycleStart, NEW_WATCH, nextDueAt } from "@living-alone/rules/timers";
 
 import { closeAlerts } from "../alerts/close.js";
 import { raiseAlerts } from "../alerts/raise.js";
-import { insertRows, upsertRows } from "../db/rows.js";
+import { insertRows, saveRows } from "../db/rows.js";
 import { queueMail } from "../outbox/queue.js";
 
 const CHANGING_COLUMNS = [
@@ -46,7 +46,7 @@ export async function applyChanges(work, changes) {
     queueMail(work, { template: "nudge", userId: user.id, data: { cycleStart: cycleStart(user) } });
   }
 
-  await upsertRows(work.db, "users", users, { key: ["id"], columns: CHANGING_COLUMNS });
+  await saveRows(work.db, "users", users, CHANGING_COLUMNS);
   for (const { id } of users) work.changed.add(id);
   return users;
 }

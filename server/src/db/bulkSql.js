@@ -1,0 +1,55 @@
+/**
+ * The SQL of the statements over many rows. The rows travel as one JSON parameter: a placeholder for
+ * each value made building the statement cost more than running it. Names come from our own code.
+ */
+import { PostgresIntrospector } from "kysely";
+
+const listOf = (columns, write) => columns.map((column) => write(`"${column}"`, column)).join();
+const names = (columns) => listOf(columns, (name) => name);
+
+const postgresRows = (table) => `json_populate_recordset(null::"${table}", $1)`;
+
+const POSTGRES = {
+  select: (table, column, values) => [
+    `select * from "${table}" where "${column}" = any($1)`,
+    [values],
+  ],
+  lock: (table, ids) => [
+    `select * from "${table}" where id = any($1) order by id for no key update`,
+    [ids],
+  ],
+  insert: (table, columns, rows) => [
+    `insert into "${table}" (${names(columns)}) select ${names(columns)} from ${postgresRows(table)}`,
+    [JSON.stringify(rows)],
+  ],
+  // The list of ids tells the planner how few rows there are. It can't see into the JSON.
+  save: (table, columns, rows) => [
+    `update "${table}" set ${listOf(columns, (name) => `${name} = incoming.${name}`)}
+     from ${postgresRows(table)} incoming where "${table}".id = incoming.id and "${table}".id = any($2)`,
+    [JSON.stringify(rows), rows.map(({ id }) => id)],
+  ],
+};
+
+const sqliteValue = (name, column) => `incoming.value ->> '${column}'`;
+
+const SQLITE = {
+  select: (table, column, values) => [
+    `select * from "${table}" where "${column}" in (select value from json_each(?))`,
+    [JSON.stringify(values)],
+  ],
+  lock: (table, ids) => SQLITE.select(table, "id", ids),
+  insert: (table, columns, rows) => [
+    `insert into "${table}" (${names(columns)})
+     select ${listOf(columns, sqliteValue)} from jsonb_each(?) incoming`,
+    [JSON.stringify(rows)],
+  ],
+  save: (table, columns, rows) => [
+    `update "${table}" set (${names(columns)}) = (${listOf(columns, sqliteValue)})
+     from jsonb_each(?) incoming where "${table}".id = incoming.value ->> 'id'`,
+    [JSON.stringify(rows)],
+  ],
+};
+
+/** Each function gives `[sql, parameters]` in the dialect of `db`. */
+export const bulkSql = (db) =>
+  db.introspection instanceof PostgresIntrospector ? POSTGRES : SQLITE;
