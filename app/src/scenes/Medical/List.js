@@ -38,7 +38,7 @@ function Empty({ part, status }) {
         <Card rows>
           <SwitchRow
             title={t(`medical.parts.${part}.none`)}
-            detail={t("medical.list.told", { words: t(`medical.status.${status}`) })}
+            detail={t(`medical.list.told.${status}`)}
             value={status === "noneKnown"}
             onChange={choose.run}
             testID="medical-none-known"

@@ -1,5 +1,6 @@
 import { isEmptyProfile, isReviewDue, lastReviewedAt } from "@living-alone/rules/medical/profile";
 import { fromIso, HOUR } from "@living-alone/rules/time";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -14,9 +15,10 @@ import { showToast } from "~/stores/feedback";
 import { markReviewed, useMedical } from "~/stores/medical";
 import { SPACE } from "~/theme";
 
-/** Asks the user to read the details below it, when they are old or were combined. */
+/** Asks the user to read the details through, when they are old or were combined. */
 export function ReviewPrompt() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useNow(HOUR);
   const reason = useMedical(({ profile, combined }) =>
     combined ? "combined" : isReviewDue(profile, now) && "due",
@@ -27,6 +29,10 @@ export function ReviewPrompt() {
       icon="clipboard-check-outline"
       title={t(`medical.review.${reason}.title`)}
       message={t(`medical.review.${reason}.message`)}
+      action={{
+        label: t("medical.review.look"),
+        onPress: () => navigation.navigate("MedicalPreview"),
+      }}
       testID={`medical-review-${reason}`}
     />
   );
@@ -43,7 +49,7 @@ export default function Review() {
   return (
     <>
       <View style={styles.review}>
-        <Text tone="muted" style={styles.date} testID="medical-reviewed">
+        <Text tone="muted" style={styles.part} testID="medical-reviewed">
           {t("medical.review.last", { date: formatDate(fromIso(lastReviewedAt(profile))) })}
         </Text>
         <Button
@@ -51,7 +57,7 @@ export default function Review() {
           icon="check"
           label={t("medical.review.stillCorrect")}
           onPress={review.run}
-          style={styles.button}
+          style={styles.part}
           testID="medical-still-correct"
         />
       </View>
@@ -62,6 +68,5 @@ export default function Review() {
 
 const styles = StyleSheet.create({
   review: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.md },
-  date: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  button: { flexGrow: 1, maxWidth: "100%" },
+  part: { flexGrow: 1, maxWidth: "100%" },
 });
