@@ -1,5 +1,5 @@
 /** The medical details. The phone's copy is the one shown; the server has one while a contact shares. */
-import { editProfile, joinTexts, mergeProfiles } from "@living-alone/rules/medical/merge";
+import { editProfile, joinTexts, mergeProfiles, same } from "@living-alone/rules/medical/merge";
 import {
   emptyProfile,
   entriesOf,
@@ -39,8 +39,6 @@ export const useMedical = create(() => ({
   failure: null,
   releases: null,
 }));
-
-const same = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
 const readKept = async (db) => (await readCached(db, "medical")) ?? NOTHING_KEPT;
 

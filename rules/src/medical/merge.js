@@ -20,7 +20,7 @@ const FIELDS = Object.keys(BLANKS).filter(
 );
 const UNSTAMPED = { at: 0, origins: [0] };
 
-const same = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+export const same = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
 // A digest, since the stamp of a removed entry stays behind.
 const keyOf = (listName, { name }) =>

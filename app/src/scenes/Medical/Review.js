@@ -21,7 +21,7 @@ export function ReviewPrompt() {
   const navigation = useNavigation();
   const now = useNow(HOUR);
   const reason = useMedical(({ profile, combined }) =>
-    combined ? "combined" : isReviewDue(profile, now) && "due",
+    combined && !isEmptyProfile(profile) ? "combined" : isReviewDue(profile, now) && "due",
   );
   if (!reason) return null;
   return (
