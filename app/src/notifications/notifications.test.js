@@ -154,6 +154,7 @@ describe("a push", () => {
   ])("that comes %s the phone's own reminder makes one of the two", async (_, ring) => {
     const user = await connectedInBackground();
     await ring();
+    await refreshNotifications();
     await world.advance(3 * HOUR);
     await pushWasTaken(user);
     await eventually(() => hoursAhead()[0] === 1);

@@ -32,18 +32,18 @@ const isSame = (held, wanted) =>
   ["body", "silent", "button", "cycle"].every((field) => held[field] === wanted[field]) &&
   Math.abs(held.showAt - wanted.showAt) < CLOCK_TOLERANCE;
 
-async function updateScheduled(plan, shown, memory) {
-  const scheduled = await tray.listScheduled();
+async function updateScheduled(plan, { scheduled, shown }, memory) {
+  const isShown = ({ id, cycle }) => shown.some((one) => one.id === id && one.cycle === cycle);
   const { offset } = useClock.getState();
   const soon = now() + TOO_SOON;
   const ahead = plan
-    .filter(({ at }) => at > soon)
+    .filter((one) => one.at > soon && !isShown(one))
     .map((one) => ({ ...one, showAt: one.at - offset }));
   const current = plan.findLast(({ at }) => at <= soon);
 
   // The current one is owed if the system is late with it, or if only the push has brought it.
   shown.forEach(({ id }) => memory.posted.add(id));
-  const late = scheduled.some(({ id }) => id === current?.id);
+  const late = scheduled.some((one) => one.id === current?.id && !isShown(one));
   const unseen = memory.pushed && current?.kind === "reminder" && !memory.posted.has(current.id);
   const owed = late || unseen;
   memory.pushed = false;
@@ -85,11 +85,13 @@ export const refreshNotifications = syncTask("notifications", (account) =>
       await tray.prepareTray();
       memory.language = language;
     }
+    // In this order, so that one that falls due in between is in both lists and not in neither.
+    const scheduled = await tray.listScheduled();
     const shown = await tray.listShown();
     const { me } = useUser.getState();
     if (!me || account.signal.aborted || useSession.getState().status !== "open") return;
     const allowed = tray.canSchedule(usePermissions.getState().notifications);
-    await updateScheduled(allowed ? planNotifications(me) : [], shown, memory);
+    await updateScheduled(allowed ? planNotifications(me) : [], { scheduled, shown }, memory);
     await updateShown(shown, me);
   }),
 );
