@@ -19,6 +19,15 @@ export async function openFile(name, key) {
   }
   return {
     connect: async () => sqlite,
+    attachments: {
+      readAttachment: async (id) =>
+        (await sqlite.getFirstAsync("SELECT bytes FROM attachments WHERE id = ?", [id]))?.bytes ??
+        null,
+      writeAttachment: (id, bytes) =>
+        bytes
+          ? sqlite.runAsync("INSERT OR REPLACE INTO attachments VALUES (?, ?)", [id, bytes])
+          : sqlite.runAsync("DELETE FROM attachments WHERE id = ?", [id]),
+    },
     // A commit is already on disk.
     save: async () => {},
     close: () => sqlite.closeAsync(),

@@ -3,7 +3,7 @@
  * memory, and the file is a sealed copy in IndexedDB with a revision that shows another tab's writes.
  */
 import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-import { delMany, get, setMany } from "idb-keyval";
+import { delMany, get, keys, setMany } from "idb-keyval";
 
 import { Failure } from "~/lib/failure";
 import { tellOtherTabs } from "~/lib/otherTabs";
@@ -14,6 +14,7 @@ const OWN_CONNECTION = { useNewConnection: true };
 const UNSAVED = Symbol("unsaved");
 
 const revisionKey = (name) => `${name}.revision`;
+const attachmentKey = (name, id) => `${name}.attachment.${id}`;
 
 async function inMemory(bytes) {
   const sqlite = await openDatabaseAsync(":memory:", OWN_CONNECTION);
@@ -40,8 +41,23 @@ export async function openFile(name, keyBytes) {
   ]);
   let sqlite = null;
   let revision;
+  // Sealed attachments, or null for removed ones, that the running transaction has yet to save.
+  const staged = new Map();
+
+  // Large values stay beside the database, which is sealed whole at every write.
+  const attachments = {
+    async readAttachment(id) {
+      const at = attachmentKey(name, id);
+      const sealed = staged.has(at) ? staged.get(at) : await get(at);
+      return sealed ? unseal(key, sealed).catch(() => null) : null;
+    },
+    async writeAttachment(id, bytes) {
+      staged.set(attachmentKey(name, id), bytes && (await seal(key, bytes)));
+    },
+  };
 
   async function connect() {
+    staged.clear();
     const latest = await get(revisionKey(name));
     if (sqlite && latest === revision) return sqlite;
     // Another tab has removed this account's data, which a write from here would bring back.
@@ -60,6 +76,7 @@ export async function openFile(name, keyBytes) {
     await setMany([
       [name, await seal(key, await sqlite.serializeAsync())],
       [revisionKey(name), next],
+      ...staged,
     ]);
     revision = next;
     tellOtherTabs("data");
@@ -71,7 +88,8 @@ export async function openFile(name, keyBytes) {
     if (error.name === "OperationError") return null;
     throw error;
   }
-  return { connect, save, close: () => sqlite.closeAsync() };
+  return { connect, save, attachments, close: () => sqlite.closeAsync() };
 }
 
-export const removeFile = (name) => delMany([name, revisionKey(name)]);
+export const removeFile = async (name) =>
+  delMany((await keys()).filter((key) => key.startsWith(name)));

@@ -20,7 +20,7 @@ function takingTurns(name, file) {
   const inTurn = (work) =>
     withLock(name, async () => {
       if (closed) throw new Failure("accountClosed");
-      return work(queriesOn(await file.connect()));
+      return work({ ...queriesOn(await file.connect()), ...file.attachments });
     });
 
   /** `work(tx)` must use `tx` alone, and never wait for the network: a tap may be next in line. */
@@ -43,6 +43,8 @@ function takingTurns(name, file) {
   return {
     all: (sql, params) => inTurn((tx) => tx.all(sql, params)),
     first: (sql, params) => inTurn((tx) => tx.first(sql, params)),
+    /** A large value, as given to `tx.writeAttachment(id, bytes)`. Null bytes remove it. */
+    readAttachment: (id) => inTurn((tx) => tx.readAttachment(id)),
     run: (sql, params) => transaction((tx) => tx.run(sql, params)),
     transaction,
     close: () =>

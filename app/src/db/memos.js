@@ -37,7 +37,8 @@ export const absentRecord = (id) => ({
 });
 
 export const countMemos = async (db) =>
-  (await db.first("SELECT count(*) AS count FROM memoBodies")).count;
+  (await db.first("SELECT count(*) AS count FROM memos WHERE NOT json_extract(state, '$.deleted')"))
+    .count;
 
 const stateOf = ({ id, revision, sealedTitle, ...state }) => JSON.stringify(state);
 
@@ -54,17 +55,21 @@ export const writeState = (tx, record) =>
 export const removeTitle = (tx, id) =>
   tx.run("UPDATE memos SET sealedTitle = NULL WHERE id = ?", [id]);
 
-const sealedIn = (table) => ({
+export const bodies = {
+  read: (db, id) => db.readAttachment(id),
+  write: (tx, id, sealed) => tx.writeAttachment(id, sealed),
+  remove: (tx, id) => tx.writeAttachment(id, null),
+};
+
+export const drafts = {
   async read(db, id) {
-    const row = await db.first(`SELECT hex(sealed) AS hex FROM ${table} WHERE id = ?`, [id]);
+    const row = await db.first("SELECT hex(sealed) AS hex FROM memoDrafts WHERE id = ?", [id]);
     return bytesOf(row?.hex);
   },
-  write: (db, id, sealed) => db.run(`INSERT OR REPLACE INTO ${table} VALUES (?, ?)`, [id, sealed]),
-  remove: (db, id) => db.run(`DELETE FROM ${table} WHERE id = ?`, [id]),
-});
-
-export const bodies = sealedIn("memoBodies");
-export const drafts = sealedIn("memoDrafts");
+  write: (db, id, sealed) =>
+    db.run("INSERT OR REPLACE INTO memoDrafts VALUES (?, ?)", [id, sealed]),
+  remove: (db, id) => db.run("DELETE FROM memoDrafts WHERE id = ?", [id]),
+};
 
 export async function readDrafts(db) {
   const rows = await db.all("SELECT id, hex(sealed) AS hex FROM memoDrafts ORDER BY rowid DESC");

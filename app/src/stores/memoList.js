@@ -3,7 +3,6 @@ import { create } from "zustand";
 
 import { readCached } from "~/db/cache";
 import { readDrafts, readRecords } from "~/db/memos";
-import { inSlices } from "~/lib/inSlices";
 import { logUnexpected } from "~/lib/logger";
 import { vaultOf } from "~/storage/memoVault";
 
@@ -27,11 +26,16 @@ export async function readList(account) {
   const vault = await vaultOf(account);
   const records = (await readRecords(db)).filter((memo) => !memo.deleted || memo.pending);
   const drafts = await readDrafts(db);
-  const memos = await inSlices(records, ({ sealedTitle, ...record }) => ({
-    ...record,
-    ...vault.openTitle({ ...record, sealedTitle }),
-    hasDraft: drafts.some(({ id }) => id === record.id),
-  }));
+  // Getters, so that only the titles on screen are decrypted.
+  const memos = records.map((record) =>
+    Object.defineProperties(
+      { ...record, hasDraft: drafts.some(({ id }) => id === record.id) },
+      {
+        title: { get: () => vault.openTitle(record).title },
+        problem: { get: () => vault.openTitle(record).problem },
+      },
+    ),
+  );
   const newDrafts = drafts
     .filter(({ id }) => !records.some((record) => record.id === id && !record.deleted))
     .map(({ id, sealed }) => {

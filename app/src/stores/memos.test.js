@@ -30,9 +30,7 @@ beforeEach(async () => {
 });
 
 const damageBody = (id) =>
-  currentAccount().db.run("UPDATE memoBodies SET sealed = substr(sealed, 1, 36) WHERE id = ?", [
-    id,
-  ]);
+  currentAccount().db.run("UPDATE attachments SET bytes = substr(bytes, 1, 36) WHERE id = ?", [id]);
 
 async function backUp() {
   const { code } = await recoveryCode();
@@ -58,7 +56,7 @@ test("memos and drafts outlive the app, and are sealed even inside the database"
   expect(await listed()).toEqual(["private: planted body"]);
   expect(await titlesOnlyOnThisDevice()).toEqual(["Planted", "Unsaved"]);
   expect(phoneHoldsInClear("lanted")).toBe(false);
-  for (const table of ["memos", "memoBodies", "memoDrafts"]) {
+  for (const table of ["memos", "attachments", "memoDrafts"]) {
     const [row] = await currentAccount().db.all(`SELECT * FROM ${table}`);
     for (const value of Object.values(row)) {
       expect(Buffer.from(value.length ? value : "").includes("lanted")).toBe(false);

@@ -7,4 +7,5 @@ export default [
      timeZone TEXT,
      refusal TEXT
    );`,
+  "CREATE TABLE attachments (id TEXT PRIMARY KEY, bytes BLOB NOT NULL)",
 ];

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "~/components/Banner";
 import Card from "~/components/Card";
 import ChoiceList from "~/components/ChoiceList";
+import Heading from "~/components/Heading";
 import Icon from "~/components/Icon";
 import Row from "~/components/Row";
 import SwitchRow from "~/components/SwitchRow";
@@ -61,6 +62,7 @@ function Recipients({ contactIds, onChange }) {
       : { tone: "caution", message: t(`memos.delivery.${whyNobody}`) };
   return (
     <>
+      <Heading>{t("memos.delivery.who")}</Heading>
       <ChoiceList
         label={t("memos.delivery.who")}
         choices={["all", "chosen"].map((value) => ({ value, label: t(`memos.delivery.${value}`) }))}

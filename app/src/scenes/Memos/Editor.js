@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import EmptyState from "~/components/EmptyState";
 import ErrorBanner from "~/components/ErrorBanner";
-import Loading from "~/components/Loading";
 import Screen from "~/components/Screen";
 import { describeError } from "~/i18n/errors";
 import { logUnexpected } from "~/lib/logger";
@@ -39,7 +38,6 @@ export default function Editor({ route, navigation }) {
   }
   return (
     <Screen>
-      {!opened && <Loading />}
       <ErrorBanner message={opened?.error && describeError(opened.error)} />
       {opened?.problem && (
         <>

@@ -1,45 +1,25 @@
-import { MAX_LENGTH, MAX_MEMOS } from "@living-alone/rules/limits";
+import { MAX_MEMOS } from "@living-alone/rules/limits";
 import { BLANK_MEMO } from "@living-alone/rules/memos/delivery";
 import { memoSchema } from "@living-alone/rules/schemas";
-import { countCharacters, tidyParagraphs } from "@living-alone/rules/text";
 import { useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import Banner from "~/components/Banner";
 import ErrorBanner from "~/components/ErrorBanner";
-import FormField from "~/components/FormField";
 import Screen from "~/components/Screen";
 import SubmitButton from "~/components/SubmitButton";
-import Text from "~/components/Text";
 import useAction from "~/hooks/useAction";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import DeleteButton from "~/scenes/Memos/DeleteButton";
 import Delivery from "~/scenes/Memos/Delivery";
 import Standing from "~/scenes/Memos/Standing";
+import TextFields from "~/scenes/Memos/TextFields";
 import useDraft from "~/scenes/Memos/useDraft";
 import { confirm, showToast } from "~/stores/feedback";
 import { useMemos } from "~/stores/memoList";
 import { deleteMemo, saveMemo } from "~/stores/memos";
-import { SPACE } from "~/theme";
-
-function Counter({ text }) {
-  const { t } = useTranslation();
-  const [used, limit] = [countCharacters(tidyParagraphs(text)), MAX_LENGTH.memoBody];
-  const figures = { used: used.toLocaleString("en"), limit: limit.toLocaleString("en") };
-  return (
-    <Text
-      variant="caption"
-      tone={used > limit ? "danger" : "muted"}
-      style={styles.counter}
-      testID="memo-counter"
-    >
-      {t(used > limit ? "memos.editor.over" : "memos.editor.counter", figures)}
-    </Text>
-  );
-}
 
 function DraftNotice({ onDiscard }) {
   const { t } = useTranslation();
@@ -122,10 +102,11 @@ export default function Form({ id, memo, opened, idea }) {
     close();
   }
 
+  // No spinner: drawing one takes longer than the save.
   const footer = (
     <>
       <ErrorBanner message={keeper.failed && !form.error && t("memos.draft.failed")} />
-      <SubmitButton form={form} disabled={noRoom} testID="memo-save" />
+      <SubmitButton form={form} busy={false} disabled={noRoom} testID="memo-save" />
     </>
   );
   return (
@@ -133,29 +114,7 @@ export default function Form({ id, memo, opened, idea }) {
       <ErrorBanner message={noRoom && !form.busy && t("memos.editor.full", { limit: MAX_MEMOS })} />
       <Standing memo={memo} />
       {opened.draft && <DraftNotice onDiscard={() => closeAfter(keeper.discard)} />}
-      <FormField
-        control={form.control}
-        name="title"
-        label={t("memos.editor.name")}
-        autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("body")}
-        testID="memo-title"
-      />
-      <View>
-        <FormField
-          control={form.control}
-          name="body"
-          label={t("memos.editor.body")}
-          placeholder={idea && t(`memos.ideas.${idea}.prompt`)}
-          autoComplete="off"
-          multiline
-          style={styles.body}
-          testID="memo-body"
-        />
-        <Counter text={body} />
-      </View>
+      <TextFields control={form.control} setFocus={form.setFocus} idea={idea} />
       <Delivery deliver={deliver} contactIds={contactIds} onChange={choose} />
       {opened.text && (
         <DeleteButton memo={memo} onDelete={() => closeAfter(() => deleteMemo(id))} />
@@ -163,8 +122,3 @@ export default function Form({ id, memo, opened, idea }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { minHeight: 200, maxHeight: 320 },
-  counter: { textAlign: "right", paddingTop: SPACE.xs },
-});

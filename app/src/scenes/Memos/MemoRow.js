@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo as memoize } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +8,7 @@ import Row from "~/components/Row";
 import { LOOKS, useStatus } from "~/scenes/Memos/status";
 import { SPACE } from "~/theme";
 
-export default function MemoRow({ memo }) {
+function MemoRow({ memo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, title, problem, isDraft, hasDraft, copyOf, deleted } = memo;
@@ -33,6 +34,8 @@ export default function MemoRow({ memo }) {
     </Row>
   );
 }
+
+export default memoize(MemoRow);
 
 const styles = StyleSheet.create({
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs, paddingTop: 2 },

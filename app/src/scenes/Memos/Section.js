@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import ErrorBanner from "~/components/ErrorBanner";
-import Loading from "~/components/Loading";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
 import Text from "~/components/Text";
@@ -43,14 +42,14 @@ function Ideas() {
 function BackupRows({ memos, backup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const readable = memos.filter((memo) => !memo.deleted && !memo.problem);
-  const { length: count } = readable.filter(
+  const kept = memos.filter(({ deleted }) => !deleted);
+  const { length: count } = kept.filter(
     (memo) => !memo.deliver && memo.revision > (backup?.revision ?? 0),
   );
   const last = backup && t("memos.backup.last", { when: formatWhen(backup.at) });
   return (
     <Card rows>
-      {readable.length > 0 && (
+      {kept.length > 0 && (
         <Row
           icon="shield-key-outline"
           title={t("memos.backup.title")}
@@ -113,7 +112,7 @@ export default function MemosSection() {
         message={error && describeError(error)}
         action={{ label: t("common.tryAgain"), onPress: listMemos }}
       />
-      {list.memos ? <Overview {...list} /> : !error && <Loading />}
+      {list.memos && <Overview {...list} />}
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 
 import { bodiesOnServer, listed, write, writeElsewhere } from "../../../testing/memos";
 import { phone, setAppState } from "../../../testing/phone";
@@ -35,7 +35,9 @@ test("a memo is checked, kept as a draft through a call, and delivered to whom t
   await see("memo-recipients", "Nobody would get");
   await press("memo-recipient");
   await press("memo-save");
-  await waitFor(() => expect(screen.getByText("Will be delivered")).toBeTruthy());
+  await see("toast", "Saved");
+  await act(syncMemos);
+  await see("memos-section", "Will be delivered");
   const contactIds = [user.contacts[0].id];
   expect(await user.get("/memos")).toMatchObject([
     { title: "Pets", body: "Fish at 7", contactIds },

@@ -31,8 +31,10 @@ export default function useSearch(memos, query) {
 
   const found = useMemo(
     () =>
-      memos.filter(({ id, title }) =>
-        words.every((word) => folded(title).includes(word) || bodies?.byId.get(id)?.includes(word)),
+      memos.filter((memo) =>
+        words.every(
+          (word) => folded(memo.title).includes(word) || bodies?.byId.get(memo.id)?.includes(word),
+        ),
       ),
     [memos, words, bodies],
   );
