@@ -44,6 +44,7 @@ test("deleting an account empties every table, and leaves no trace in the files"
   for (const holder of [user, server.holderOf(tag.token)]) {
     assert.equal((await holder.checkIn()).status, 401);
   }
+  assert.equal((await user.get("/me")).error.code, "accountDeleted");
   for (const url of links) assert.equal((await server.open(url)).status, 404);
 
   // The counts of sign-in codes stay for their day, or deleting would be a way around them.

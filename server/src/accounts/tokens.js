@@ -6,6 +6,7 @@ import { createSigner, createVerifier } from "fast-jwt";
 import { selectRows, updateRows } from "../db/rows.js";
 import { batched } from "../lib/batch.js";
 import { indexBy } from "../lib/collections.js";
+import { findUser } from "./users.js";
 
 const SESSION_LIFETIME = 180 * DAY;
 
@@ -37,8 +38,7 @@ export async function renewSession(services, session) {
 export const findHandsFreeToken = ({ db, keys }, token) =>
   db.selectFrom("tokens").selectAll().where("hash", "=", keys.hash(token)).executeTakeFirst();
 
-/** Gives a function from a token of any kind to its row, or to undefined if it is not valid now. */
-export function createTokenFinder(services) {
+export function createTokenReader(services) {
   const { db, keys, clock } = services;
   // Expiry is judged below, by the server's own clock.
   const verify = createVerifier({
@@ -58,9 +58,16 @@ export function createTokenFinder(services) {
     }
   };
 
-  return async (token) => {
-    if (!token.includes(".")) return findHandsFreeToken(services, token);
-    const claims = claimsOf(token);
-    return claims && claims.exp * SECOND > clock.now() ? findSession(claims.sid) : undefined;
+  return {
+    /** The row of a token of any kind, or undefined if it is not valid now. */
+    async findToken(token) {
+      if (!token.includes(".")) return findHandsFreeToken(services, token);
+      const claims = claimsOf(token);
+      return claims && claims.exp * SECOND > clock.now() ? findSession(claims.sid) : undefined;
+    },
+    async outlivedAccount(token) {
+      const claims = claimsOf(token);
+      return claims !== null && !(await findUser(services, claims.sub));
+    },
   };
 }

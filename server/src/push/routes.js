@@ -2,7 +2,7 @@ import websocket from "@fastify/websocket";
 import { nullable, object, oneOf } from "@living-alone/rules/fields";
 import { check } from "@living-alone/rules/validation";
 
-import { createTokenFinder } from "../accounts/tokens.js";
+import { createTokenReader } from "../accounts/tokens.js";
 import { changeAccount } from "../accounts/users.js";
 import { updateRows } from "../db/rows.js";
 import { noContent, text } from "../http/schemas.js";
@@ -84,7 +84,7 @@ function serveSocket(socket, { services, hub, findToken }) {
 
 export async function socketRoute(app, services) {
   await app.register(websocket, { options: { maxPayload: 4096 } });
-  const shared = { services, hub: startHub(services), findToken: createTokenFinder(services) };
+  const shared = { services, hub: startHub(services), ...createTokenReader(services) };
   const stopHeartbeat = dropSilentSockets(app.websocketServer);
   app.addHook("preClose", async () => {
     stopHeartbeat();
