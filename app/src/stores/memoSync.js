@@ -158,7 +158,10 @@ async function erase({ account, versions }, { id }) {
   refreshList(account);
 }
 
+let soon;
+
 async function syncOnce(account) {
+  clearTimeout(soon);
   const { db, api } = account;
   const listed = await api.get("/memos/versions");
   const records = await readRecords(db);
@@ -187,3 +190,11 @@ async function syncOnce(account) {
 export const syncMemos = syncTask("memos", (account) =>
   withLock(`${account.id}.memoSync`, () => syncOnce(account)),
 );
+
+const TIME_TO_ANSWER_A_TAP_MS = 250;
+
+/** Sealing an envelope holds up the screen, so the tap that saved is answered first. */
+export function syncMemosSoon() {
+  clearTimeout(soon);
+  soon = setTimeout(syncMemos, TIME_TO_ANSWER_A_TAP_MS);
+}

@@ -10,7 +10,7 @@ import { logUnexpected } from "~/lib/logger";
 import { isSameText, vaultOf } from "~/storage/memoVault";
 import { askToPersist } from "~/storage/persistence";
 import { forgetList, readList, refreshList, showList } from "~/stores/memoList";
-import { syncMemos } from "~/stores/memoSync";
+import { syncMemos, syncMemosSoon } from "~/stores/memoSync";
 import { currentAccount } from "~/stores/session";
 
 export { syncMemos };
@@ -61,7 +61,8 @@ export function draftKeeper(id) {
 /** Only a change that concerns the server may cause a request. */
 function afterWrite(account, memo) {
   refreshList(account);
-  if (memo.pending) syncMemos();
+  if (memo.pending === "erase") syncMemos();
+  else if (memo.pending) syncMemosSoon();
   return memo;
 }
 

@@ -79,8 +79,10 @@ export default function Form({ id, memo, opened, idea }) {
         const checked = { ...edit, text: edit.text || !memo ? text : null };
         await keeper.endWith(() => saveMemo(id, checked));
       } else await keeper.endWith(keeper.discard);
-      close();
       showToast(t("common.saved"));
+      // Leaving draws the screen behind again, which the answer to the tap need not wait for.
+      await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+      close();
     },
   });
 
