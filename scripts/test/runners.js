@@ -60,6 +60,7 @@ export async function runJest(project) {
   const jest = path.join(root, "node_modules/jest/bin/jest.js");
   // The two projects run side by side.
   const workers = Math.max(1, Math.floor(availableParallelism() / 2));
-  const args = [jest, "--ci", `--maxWorkers=${workers}`, "--selectProjects", project];
+  // The acceptance checks run their own files, which are under app/testing/.
+  const args = [jest, "app/src/", "--ci", `--maxWorkers=${workers}`, "--selectProjects", project];
   return readJestRun(await runNode(args, { cwd: appDir }));
 }
