@@ -16,6 +16,10 @@ function failureOf(cause) {
   return new Failure(error.code, { ...error, status: cause.response.status });
 }
 
+// Nor does its success: ours has JSON or a 204, and for a DELETE always the latter.
+const isOurSuccess = (method, { status, data }) =>
+  status === 204 || (method !== "DELETE" && typeof data === "object" && data !== null);
+
 /**
  * Calls resolve with the answer's body, and reject with a `Failure`. Once `signal` is aborted none
  * resolves, so a late answer can't reach the next account. Options: `params`, `timeout`, `retries`.
@@ -40,9 +44,9 @@ export function createApi({ getToken, signal, onUnauthorized } = {}) {
       failure = failureOf(error);
     }
     if (signal?.aborted) throw new Failure("accountClosed");
-    if (failure?.status === 401) onUnauthorized?.();
+    if (failure?.status === 401) onUnauthorized?.(failure);
     if (failure) throw failure;
-    if (response.data && typeof response.data !== "object") throw new Failure("unreachable");
+    if (!isOurSuccess(method, response)) throw new Failure("unreachable");
     return response.data;
   }
 

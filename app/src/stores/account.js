@@ -15,6 +15,7 @@ import { readSecret, removeSecret, writeSecret } from "~/storage/secrets";
 import { unloadAlerts } from "~/stores/alerts";
 import { loadCalendar, unloadCalendar } from "~/stores/calendar";
 import { loadContacts, unloadContacts } from "~/stores/contacts";
+import { askedForDeletion, noteDeletionAsked } from "~/stores/deletion";
 import { cancelQuestion } from "~/stores/feedback";
 import { loadMedical, unloadMedical } from "~/stores/medical";
 import { loadMemos, unloadMemos } from "~/stores/memos";
@@ -22,7 +23,7 @@ import { loadNotices, noteLostKey, unloadNotices } from "~/stores/notices";
 import { currentAccount, useSession } from "~/stores/session";
 import { sync } from "~/stores/sync";
 import { loadTaps, sendTaps, unloadTaps } from "~/stores/taps";
-import { loadUser, unloadUser } from "~/stores/user";
+import { loadUser, refreshUser, unloadUser } from "~/stores/user";
 
 const LOADERS = [
   loadUser,
@@ -63,7 +64,7 @@ async function open(token) {
   const api = createApi({
     signal,
     getToken: () => useSession.getState().token,
-    onUnauthorized: () => leaving || endSession(account, { notice: "expired" }).catch(fail),
+    onUnauthorized: (failure) => leaving || endRefusedSession(account, failure),
   });
   const account = { id, db, api, signal };
   if (keyWasLost) await noteLostKey(account);
@@ -112,14 +113,29 @@ export async function reloadAccount() {
   if (useSession.getState().status === "open") await loadStores(currentAccount());
 }
 
-const endSession = (account, { notice = null, erase = false }) =>
+const DELETED = { notice: "deleted", erase: true, byChoice: true };
+
+/** `decide()` gives `{ notice, erase, byChoice }`, and is asked only if the account is still open. */
+const endSession = (account, decide) =>
   inTurn(async () => {
     if (useSession.getState().account !== account) return;
+    const { notice, erase, byChoice } = await decide();
     await close({ status: "starting" });
-    await removeSecret(SECRET_KEYS.token);
+    // Someone who did not choose to leave must still be reminded, and so find out.
+    if (byChoice) await clearNotifications();
+    // The token goes last, so that an app killed in between comes back to finish a deletion.
     if (erase) await eraseDatabase(account.id);
+    await removeSecret(SECRET_KEYS.token);
     useSession.setState({ status: "signedOut", notice });
     tellOtherTabs("session");
+    if (byChoice) removeSharedCopies();
+  }).catch(fail);
+
+// A server restored from an older backup lacks the account too, and that must not cost any memo.
+const endRefusedSession = (account, { code }) =>
+  endSession(account, async () => {
+    if (code !== "accountDeleted") return { notice: "expired" };
+    return (await askedForDeletion(account)) ? DELETED : { notice: "gone" };
   });
 
 export const requestCode = (email) =>
@@ -137,12 +153,10 @@ async function leave(tellServer, how) {
   const account = currentAccount();
   leaving = true;
   try {
-    await tellServer(account.api);
-    await endSession(account, how).catch(fail);
-    await clearNotifications();
-    removeSharedCopies();
+    await tellServer(account);
+    await endSession(account, () => how);
   } catch (error) {
-    if (error.status === 401) await endSession(account, { notice: "expired" });
+    if (error.status === 401) await endRefusedSession(account, error);
     throw error;
   } finally {
     leaving = false;
@@ -152,15 +166,24 @@ async function leave(tellServer, how) {
 /** Works offline too: the token is then forgotten without being revoked. */
 export const signOut = ({ erase }) =>
   leave(
-    async (api) => {
+    async ({ api }) => {
       await sendTaps();
       await Promise.allSettled([api.delete("/auth/session")]);
     },
-    { notice: "signedOut", erase },
+    { notice: "signedOut", erase, byChoice: true },
   );
 
 export const signOutOtherDevices = () => currentAccount().api.delete("/auth/other-sessions");
 
 /** Wipes nothing here unless the server has erased the account. */
 export const deleteAccount = () =>
-  leave((api) => api.delete("/me", { retries: 0 }), { notice: "deleted", erase: true });
+  leave(async (account) => {
+    await noteDeletionAsked(account);
+    await account.api.delete("/me").catch((error) => {
+      if (error.code !== "accountDeleted") throw error;
+    });
+  }, DELETED).catch((error) => {
+    // Only the answer may have been lost. This keeps asking until it knows.
+    refreshUser();
+    throw error;
+  });

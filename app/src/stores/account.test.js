@@ -156,6 +156,11 @@ test("deleting wipes the phone only once the server has erased the account", asy
   expect([status(), files().length]).toEqual(["open", 1]);
 
   setConnected(true);
+  for (const body of ["", { login: "required" }]) {
+    world.line.intercept = () => ({ status: 200, body });
+    await expect(deleteAccount()).rejects.toMatchObject({ code: "unreachable" });
+  }
+
   // A sync that meets the 401 first must not leave the data behind.
   world.line.intercept = async ({ method }, forward) => {
     const answer = await forward();
@@ -166,6 +171,39 @@ test("deleting wipes the phone only once the server has erased the account", asy
   expect(useSession.getState()).toMatchObject({ status: "signedOut", notice: "deleted" });
   expect([...files(), ...phone.secrets.keys()]).toEqual([]);
   expect((await user.call("GET", "/me")).status).toBe(401);
+});
+
+test("a deletion whose answer was lost is finished once the server is heard again", async () => {
+  await world.signIn();
+  world.line.intercept = async (_request, forward) => {
+    await forward();
+    setConnected(false);
+    throw new Error("cut off");
+  };
+  await expect(deleteAccount()).rejects.toMatchObject({ code: "unreachable" });
+  expect(await world.restart()).toBe("open");
+
+  world.line.intercept = null;
+  setConnected(true);
+  await sync();
+  await waitFor(() => expect(useSession.getState().notice).toBe("deleted"));
+  expect([...files(), ...phone.secrets.keys()]).toEqual([]);
+});
+
+test("an account that went without this device's asking leaves its data here", async () => {
+  const user = await world.signIn();
+  // An attempt that never arrived, and that the account has outlived, is no consent.
+  setConnected(false);
+  await expect(deleteAccount()).rejects.toMatchObject({ code: "unreachable" });
+  await world.advance(HOUR);
+  setConnected(true);
+  await sync();
+
+  await user.call("DELETE", "/me");
+  await sync();
+  await waitFor(() => expect(useSession.getState().notice).toBe("gone"));
+  expect(files()).toHaveLength(1);
+  expect(phone.secrets.has(SECRET_KEYS.databaseKey(user.id))).toBe(true);
 });
 
 test("the token is renewed by use", async () => {

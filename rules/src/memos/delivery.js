@@ -5,8 +5,8 @@
 import { receivesMemo } from "../recipients.js";
 import { MINUTE } from "../time.js";
 
-// How long a request that got no answer may still be on its way.
-const IN_FLIGHT = 5 * MINUTE;
+/** How long a request that got no answer may still be on its way. */
+export const IN_FLIGHT = 5 * MINUTE;
 
 export const BLANK_MEMO = {
   deliver: false,
