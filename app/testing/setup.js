@@ -2,7 +2,13 @@ import { configure } from "@testing-library/react-native";
 import { setMaxListeners } from "node:events";
 import { AppState } from "react-native";
 
+import { hermesGaps } from "../../scripts/lint/hermes";
 import { phone, resetPhone } from "./phone";
+
+// The linter keeps these out of our code. Taking them away shows whether a library needs one.
+for (const { object, property } of hermesGaps.properties) {
+  if (object) delete globalThis[object][property];
+}
 
 jest.mock(
   "react-native-safe-area-context",
