@@ -18,9 +18,6 @@ export function storeCheckIns(db, records) {
   );
 }
 
-/** For a tap, this shares a transaction with its dequeuing. */
-export const storeCheckIn = (db, record) => storeCheckIns(db, [record]);
-
 export const readCheckIns = (db, { from, to }) =>
   db.all("SELECT * FROM checkIns WHERE localDate BETWEEN ? AND ?", [from, to]);
 

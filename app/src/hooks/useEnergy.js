@@ -2,7 +2,7 @@ import { credit, energyOn, progressOf } from "@living-alone/rules/energy";
 import { localDate } from "@living-alone/rules/time";
 
 import useNow from "~/hooks/useNow";
-import { asCheckIn, useTaps } from "~/stores/taps";
+import { asCheckIns, useTaps } from "~/stores/taps";
 import { currentTimeZone, useUser } from "~/stores/user";
 
 /** `energyOn` for today, plus `unlocked`. Unsent taps count already, by the server's own rules. */
@@ -10,8 +10,6 @@ export default function useEnergy() {
   const me = useUser((user) => user.me);
   const unsent = useTaps((taps) => taps.unsent);
   const now = useNow();
-  const progress = unsent
-    .map((tap) => asCheckIn(tap, Math.max(now, tap.at)))
-    .reduce(credit, progressOf(me));
+  const progress = asCheckIns(unsent, now).reduce(credit, progressOf(me));
   return { ...energyOn(progress, localDate(now, currentTimeZone())), unlocked: progress.unlocked };
 }

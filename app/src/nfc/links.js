@@ -4,7 +4,7 @@ import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 
 import { checkInWithFeedback } from "~/containers/CheckInButton";
 import { t } from "~/i18n";
-import { whenOnScreen } from "~/lib/foreground";
+import { wasSuspendedSince, whenOnScreen } from "~/lib/foreground";
 import { logUnexpected } from "~/lib/logger";
 import { isScanning } from "~/nfc/reader";
 import { openAccount } from "~/stores/account";
@@ -15,10 +15,13 @@ import { secretOfTag, whoseTag } from "~/stores/handsFree";
 const SAME_TOUCH = 2 * SECOND;
 
 async function checkInByTag(secret) {
+  const touchedAt = Date.now();
   const status = await openAccount();
   if (status !== "open") return showToast(t(`home.outcome.${status}`), { tone: "danger" });
   showToast(t("handsFree.nfc.checking"), { tone: "info" });
   const owner = await whoseTag(secret);
+  if (wasSuspendedSince(touchedAt))
+    return showToast(t("home.outcome.unavailable"), { tone: "danger" });
   if (owner === "ours") return checkInWithFeedback("nfc");
   return showToast(t(`handsFree.nfc.touched.${owner}`), { tone: "caution" });
 }

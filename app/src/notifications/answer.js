@@ -1,9 +1,7 @@
 /** "I'm safe" on a notification. */
-import { MINUTE } from "@living-alone/rules/time";
-
 import { checkInWithFeedback } from "~/containers/CheckInButton";
 import { readCached, writeCached } from "~/db/cache";
-import { isOnScreen } from "~/lib/foreground";
+import { isOnScreen, wasSuspendedSince } from "~/lib/foreground";
 import { withLock } from "~/lib/lock";
 import { logUnexpected } from "~/lib/logger";
 import { showNotice } from "~/notifications/notices";
@@ -15,8 +13,6 @@ import { checkIn } from "~/stores/checkIn";
 import { currentAccount, useSession } from "~/stores/session";
 
 const REMEMBERED = 20;
-// An app that is suspended before it has saved a tap would date it to whenever it is woken.
-const SUSPENDED_AFTER = 5 * MINUTE;
 
 const report = (error) => logUnexpected(error, "answering");
 
@@ -57,7 +53,7 @@ export function answerNotification(id, tap = {}) {
   const heardAt = Date.now();
   return withLock("answering", async () => {
     if (await isRepeated(id, tap.shownAt)) return;
-    const doubtful = tap.doubtful || Date.now() - heardAt > SUSPENDED_AFTER;
+    const doubtful = tap.doubtful || wasSuspendedSince(heardAt);
     // Android leaves a notification up when its button is pressed.
     const [notice] = await Promise.all([
       checkInFrom(id, { ...tap, doubtful }),

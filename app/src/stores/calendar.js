@@ -11,7 +11,7 @@ import { loadAchievements, unloadAchievements } from "~/stores/achievements";
 import { pullCheckIns, pullHistory, readHistory } from "~/stores/calendarSync";
 import { currentAccount } from "~/stores/session";
 import { syncTask } from "~/stores/syncTask";
-import { asCheckIn, useTaps } from "~/stores/taps";
+import { asCheckIns, useTaps } from "~/stores/taps";
 import { currentTimeZone } from "~/stores/user";
 
 /**
@@ -85,8 +85,7 @@ export const showMonth = (month) => useCalendar.setState({ month, year: null });
 
 export const showYear = (year) => useCalendar.setState({ year });
 
-/** Taps as the server would record them at the time `at`. */
-export const asCheckIns = (taps, at) => taps.map((tap) => asCheckIn(tap, Math.max(at, tap.at)));
+export { asCheckIns };
 
 /** Everything since the first day. It works offline, once this device has had all of it. */
 export async function readWholeRecord() {

@@ -1,6 +1,6 @@
 import { fromIso, MINUTE, SECOND } from "@living-alone/rules/time";
 
-import { now } from "~/lib/clock";
+import { serverTimeAt } from "~/lib/clock";
 import { logUnexpected } from "~/lib/logger";
 import { openAccount } from "~/stores/account";
 import { useSession } from "~/stores/session";
@@ -18,9 +18,9 @@ function outcomeOf({ tap, saved }, account) {
 }
 
 /** Settles as soon as this tap has left the queue, without waiting for older ones behind it. */
-async function tapAndSend(source, timeout) {
+async function tapAndSend({ source, tappedAt, timeout }) {
   const { account } = useSession.getState();
-  const queued = await queueTap(source);
+  const queued = await queueTap(source, serverTimeAt(tappedAt));
   const isWaiting = ({ unsent }) => unsent.some(({ id }) => id === queued.tap.id);
   let timer;
   let unsubscribe;
@@ -35,22 +35,26 @@ async function tapAndSend(source, timeout) {
 }
 
 // The phone's clock was set back since we last heard the server's, so the tap was dated too early.
-const wasBackdated = (timeout) =>
-  now() - fromIso(useUser.getState().me.lastCheckInAt) > timeout + CLOCK_TOLERANCE;
+const wasBackdated = ({ tappedAt }) =>
+  serverTimeAt(tappedAt) - fromIso(useUser.getState().me.lastCheckInAt) > CLOCK_TOLERANCE;
 
 /**
  * Checks in, with or without a screen: saves the tap, then waits up to `timeout` for the server.
  * Never rejects. Resolves with "sent"; "queued" (saved, and sent later by itself); "refused";
  * "signedOut"; or "unavailable" (neither saved nor sent).
+ *
+ * The app can be suspended for hours at any step, so all goes by the time of the tap.
+ * Going by the time of waking would check in someone who may be past doing it.
  */
 export async function checkIn(source, { timeout = 8 * SECOND } = {}) {
+  const press = { source, tappedAt: Date.now(), timeout };
   try {
     const status = await openAccount();
     if (status !== "open") return status === "signedOut" ? status : "unavailable";
-    const outcome = await tapAndSend(source, timeout);
+    const outcome = await tapAndSend(press);
     if (outcome !== "sent") return outcome;
     if (useTaps.getState().refused.length > 0) await dismissRefusedTaps();
-    return wasBackdated(timeout) ? await tapAndSend(source, timeout) : outcome;
+    return wasBackdated(press) ? await tapAndSend(press) : outcome;
   } catch (error) {
     logUnexpected(error, "checking in");
     return "unavailable";

@@ -4,6 +4,7 @@ import { waitFor } from "@testing-library/react-native";
 import { phone, setAppState, setConnected } from "../../testing/phone";
 import { setUpWorld } from "../../testing/world";
 
+import { useClock } from "~/lib/clock";
 import { closeAccount } from "~/stores/account";
 import { checkIn } from "~/stores/checkIn";
 import { useSession } from "~/stores/session";
@@ -96,15 +97,25 @@ test("after a 5xx the tap goes again by itself", async () => {
   expect(await sourcesOf(user)).toHaveLength(2);
 });
 
-test.each([200, 401, 403])(
-  "a Wi-Fi page answering %i is taken for no connection",
-  async (status) => {
-    await signIn();
-    onCheckIn(() => ({ status, body: "<html>Please log in</html>" }));
-    expect(await checkIn("button")).toBe("queued");
+test("a Wi-Fi page or a proxy that answers for the server is taken for no connection", async () => {
+  const user = await signIn();
+  const page = "<html>Please log in</html>";
+  for (const answer of [
+    ...[200, 401, 403].map((status) => ({ status, body: page })),
+    { status: 200, body: "" },
+    { status: 204, body: "" },
+    { status: 200, body: { login: "required" } },
+  ]) {
+    world.line.intercept = () => answer;
+    expect([answer, await checkIn("button"), await refreshUser()]).toEqual([
+      answer,
+      "queued",
+      false,
+    ]);
     expect(useSession.getState().status).toBe("open");
-  },
-);
+    expect(useUser.getState().me.email).toBe(user.email);
+  }
+});
 
 test("a refused tap is kept with its reason until another gets through", async () => {
   await signIn();
@@ -153,6 +164,22 @@ test("a phone clock set back since the last sync still restarts the timers", asy
   expect(await checkIn("button")).toBe("sent");
   const { now } = await user.get("/me");
   expect(fromIso(now) - (await lastCheckInOf(user))).toBeLessThan(MINUTE);
+});
+
+test("an answer read hours later, by a woken app, does not set the clock", async () => {
+  await signIn();
+  const { offset } = useClock.getState();
+  onCheckIn((forward) => forward().finally(() => movePhoneClock(5 * HOUR)));
+  expect(await checkIn("notification")).toBe("sent");
+  expect(useClock.getState().offset).toBe(offset);
+});
+
+test("an app suspended just after a tap got through does not check in again on waking", async () => {
+  await signIn();
+  const stop = useTaps.subscribe(({ unsent }) => unsent.length === 0 && movePhoneClock(5 * HOUR));
+  expect(await checkIn("notification")).toBe("sent");
+  stop();
+  expect(world.line.requests.filter(({ url }) => url === "/checkins")).toHaveLength(1);
 });
 
 test("a full disk does not stop a tap, and never passes for saved", async () => {

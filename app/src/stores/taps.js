@@ -1,30 +1,31 @@
 /** The send queue. A tap is `{ id, at, source, timeZone, refusal }`, with `at` on the server's clock. */
 import { acceptTap, isStaleTap } from "@living-alone/rules/checkIns";
 import { toIso } from "@living-alone/rules/time";
-import { AppState } from "react-native";
 import { create } from "zustand";
 
-import { storeCheckIn } from "~/db/checkIns";
+import { storeCheckIns } from "~/db/checkIns";
 import { readTaps, removeRefusedTaps, removeTap, writeTap } from "~/db/taps";
 import { now } from "~/lib/clock";
+import { isOnScreen } from "~/lib/foreground";
 import { logUnexpected } from "~/lib/logger";
 import { newId } from "~/lib/random";
 import { phoneTimeZone } from "~/lib/timeZone";
 import { currentAccount } from "~/stores/session";
 import { syncTask } from "~/stores/syncTask";
-import { cacheUser, currentTimeZone, showUser, useUser } from "~/stores/user";
+import { askForUser, cacheUser, currentTimeZone, showUser } from "~/stores/user";
 
 /** Both lists are oldest first. */
 export const useTaps = create(() => ({ unsent: [], refused: [] }));
 
 const without = (taps, id) => taps.filter((tap) => tap.id !== id);
 
-/** What the server would record for an unsent tap if it arrived at `at`. */
-export const asCheckIn = (tap, at) => ({
-  id: tap.id,
-  source: tap.source,
-  ...acceptTap({ at: tap.at, timeZone: tap.timeZone ?? currentTimeZone() }, at),
-});
+/** What the server would record for unsent taps if they arrived at `arrival`. */
+export const asCheckIns = (taps, arrival) =>
+  taps.map(({ id, source, at, timeZone }) => ({
+    id,
+    source,
+    ...acceptTap({ at, timeZone: timeZone ?? currentTimeZone() }, Math.max(arrival, at)),
+  }));
 
 export async function loadTaps({ db }) {
   const taps = await readTaps(db);
@@ -37,9 +38,9 @@ export async function loadTaps({ db }) {
 export const unloadTaps = () => useTaps.setState(useTaps.getInitialState());
 
 /** A tap that can't be saved, as on a full disk, is still sent from memory. */
-export async function queueTap(source) {
+export async function queueTap(source, at = now()) {
   const { db } = currentAccount();
-  const tap = { id: newId(), at: now(), source, timeZone: phoneTimeZone(), refusal: null };
+  const tap = { id: newId(), at, source, timeZone: phoneTimeZone(), refusal: null };
   let saved = true;
   try {
     await writeTap(db, tap);
@@ -61,23 +62,22 @@ async function markRefused(db, tap, { code, problems }) {
   await writeTap(db, refused);
 }
 
-async function send({ db, api }, tap) {
+async function send(account, tap) {
+  const { db } = account;
   const { id, at, source, timeZone } = tap;
-  const before = useUser.getState().me;
   let answer;
   try {
     const body = { id, at: toIso(at), source, ...(timeZone && { timeZone }) };
-    answer = await api.post("/checkins", body, { retries: 0 });
+    answer = await askForUser(account, (api) => api.post("/checkins", body, { retries: 0 }));
   } catch (error) {
     if (error.isRefusal) return markRefused(db, tap, error);
     throw error;
   }
-  const { checkIn, message: _spoken, ...me } = answer;
-  showUser(me, before);
+  showUser(answer);
   try {
     await db.transaction(async (tx) => {
       await removeTap(tx, id);
-      await storeCheckIn(tx, checkIn);
+      await storeCheckIns(tx, [answer.checkIn]);
       await cacheUser(tx);
     });
   } finally {
@@ -87,7 +87,7 @@ async function send({ db, api }, tap) {
 
 // The server counts a stale tap as made now, which could cancel a real emergency. So it goes only
 // while someone has the app in front of them.
-const maySend = (tap) => AppState.currentState === "active" || !isStaleTap(tap.at, now());
+const maySend = (tap) => isOnScreen() || !isStaleTap(tap.at, now());
 
 // Newest first, as that is the one that stops the timers.
 const nextToSend = () => useTaps.getState().unsent.filter(maySend).pop();
