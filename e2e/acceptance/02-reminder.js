@@ -26,7 +26,9 @@ test("2. Reminder", async (t) => {
   assert.equal(pushed.filter((type) => type === "reminder").length, 1);
   await assertAccessible(page, "The instant reminder");
 
+  await press(page, "tab-settings");
   await press(page, "instant-check-in");
+  await press(page, "tab-home");
   await see(page, "home-state", "Safe");
   await gone(page, "instant-reminder");
 });
