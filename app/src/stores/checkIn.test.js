@@ -2,11 +2,16 @@ import { fromIso, HOUR, MINUTE } from "@living-alone/rules/time";
 import { waitFor } from "@testing-library/react-native";
 
 import { phone, setAppState, setConnected } from "../../testing/phone";
+import { tagWith, touchTag } from "../../testing/tags";
 import { setUpWorld } from "../../testing/world";
 
 import { useClock } from "~/lib/clock";
+import { listenForTags } from "~/nfc/links";
 import { closeAccount } from "~/stores/account";
 import { checkIn } from "~/stores/checkIn";
+import { refreshContacts } from "~/stores/contacts";
+import { useFeedback } from "~/stores/feedback";
+import { issueToken } from "~/stores/handsFree";
 import { useSession } from "~/stores/session";
 import { sync } from "~/stores/sync";
 import { hasHeldTap, useTaps } from "~/stores/taps";
@@ -114,6 +119,7 @@ test("a Wi-Fi page or a proxy that answers for the server is taken for no connec
     ]);
     expect(useSession.getState().status).toBe("open");
     expect(useUser.getState().me.email).toBe(user.email);
+    expect(await refreshContacts()).toBe(false);
   }
 });
 
@@ -180,6 +186,17 @@ test("an app suspended just after a tap got through does not check in again on w
   expect(await checkIn("notification")).toBe("sent");
   stop();
   expect(world.line.requests.filter(({ url }) => url === "/checkins")).toHaveLength(1);
+});
+
+test("a tag touched just before the app was suspended does not check in on waking", async () => {
+  const user = await signIn();
+  const { url } = await issueToken("nfc");
+  world.line.intercept = (_request, forward) => forward().finally(() => movePhoneClock(5 * HOUR));
+  const stop = listenForTags();
+  touchTag(tagWith(url));
+  await waitFor(() => expect(useFeedback.getState().toast.tone).toBe("danger"));
+  stop();
+  expect(await sourcesOf(user)).toEqual(["button"]);
 });
 
 test("a full disk does not stop a tap, and never passes for saved", async () => {

@@ -2,6 +2,7 @@
 import { create } from "zustand";
 
 import { readCached, writeCached } from "~/db/cache";
+import { Failure } from "~/lib/failure";
 import { currentAccount } from "~/stores/session";
 import { syncTask } from "~/stores/syncTask";
 
@@ -37,6 +38,8 @@ export const refreshContacts = syncTask("contacts", async ({ db, api }) => {
     before = held();
     contacts = await api.get("/contacts");
   } while (held() !== before);
+  // Some networks answer in JSON of their own.
+  if (!Array.isArray(contacts)) throw new Failure("unreachable");
   await keep(db, contacts);
 });
 
