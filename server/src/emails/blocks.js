@@ -10,7 +10,7 @@ const phoneLink = (phone) =>
   phone &&
   html`<br /><a
       href="${telUrl(phone)}"
-      style="${filled("info")};display:inline-block;margin:6px 0;padding:12px 18px;border-radius:12px;font-weight:700"
+      style="${filled("info")};display:inline-block;margin:6px 0;padding:12px 18px;border-radius:12px;font-weight:700;text-decoration:none"
       >${phone}</a
     >`;
 

@@ -55,9 +55,15 @@ test("an alert says that it may be false, then to call, visit and ring for help"
     const { text, html } = compose(name);
     assert.match(
       text,
-      /automatic and may be a false alarm.*1\. Call.*2\. .*go round.*3\. .*emergency services/s,
+      /automatic and may be a false alarm.*1\. Call.*2\. .*go round.*3\. .*emergency services.*another country/s,
     );
     assert.match(html, /href="tel:\+8613800138000"/);
+  }
+});
+
+test("an invitation promises no more than the 30 days for which a refusal holds", () => {
+  for (const { name, text } of composeAll({ invite: emails.invite })) {
+    assert.match(text, /30 days|30天/, name);
   }
 });
 

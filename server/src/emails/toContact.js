@@ -26,6 +26,7 @@ const whatToDo = ({ words: { alert }, person }, phone) => [
     { text: alert.visit },
     { text: alert.ring(person.name) },
   ]),
+  paragraph(alert.fromAbroad),
 ];
 
 const linkToAlert = ({ words, alertUrl }) => [

@@ -42,9 +42,9 @@ export const invitation = {
   how: (who) =>
     `${who} lives alone and uses Living Alone Safety to check in regularly. If the check-ins stop, we email the people they trust.`,
   role: (name) =>
-    `If that happens, you would call ${name}, visit or ask someone to, and ring the emergency services if nobody answers. You need no app and no account.`,
+    `If that happens, you would call ${name}, visit or ask someone to, and call the emergency services if nobody answers. You need no app and no account.`,
   untilAnswered:
-    "Until you confirm, you may get a warning but not the emergency email. If you decline, we won't email you about this person again.",
+    "Until you confirm, you may get a warning but not the emergency email. If you decline, our emails stop, and they can't invite you again for 30 days.",
 };
 
 export const alert = {
@@ -58,7 +58,9 @@ export const alert = {
   whatToDo: "What to do",
   call: (name) => `Call ${name}.`,
   visit: "If there is no answer, go round, or ask a neighbour to knock.",
-  ring: (name) => `If you still can't reach them, ring the emergency services where ${name} lives.`,
+  ring: (name) => `If you still can't reach them, call the emergency services where ${name} lives.`,
+  fromAbroad:
+    "From another country, a short emergency number won't reach them. Ask someone there to call, or look up the full number of their local police.",
   emergencyDue: (when) => `If there is still no check-in, this becomes an emergency on ${when}.`,
   unverified: (who) =>
     `${who} named you as an emergency contact, but you have not confirmed it. Only confirmed contacts get the emergency email.`,

@@ -31,7 +31,7 @@ export const contactsAlerted = {
     "We have not heard from you, and you have no contact we can email. Please check in, then add a contact in the app.",
   afterOutage:
     "Our service was down for a while, so your check-in may not have reached us. We are sorry.",
-  needHelp: "If you need help, ring the emergency services now.",
+  needHelp: "If you need help, call the emergency services now.",
 };
 
 export const alert = {
@@ -60,7 +60,7 @@ export const test = {
   label: "Test",
   title: (name) => `${name} is trying out their alerts`,
   onlyATest: (name) => `This is only a test, which ${name} sent. It is not a real alert.`,
-  real: "A real alert would come from this address, and ask you to call, then visit, then ring the emergency services.",
+  real: "A real alert would come from this address, and ask you to call, then visit, then call the emergency services.",
   spam: "If this landed in your spam folder, mark it as “not spam” and add us to your address book.",
 };
 

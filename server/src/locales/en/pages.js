@@ -3,7 +3,7 @@ import { counted } from "./counted.js";
 export const confirm = "Yes, I'll be a contact";
 export const decline = "No, don't email me";
 export const ifWorried =
-  "If you are worried about someone, call them. If you can't reach them, ring the emergency services where they live.";
+  "If you are worried about someone, call them. If you can't reach them, call the emergency services where they live.";
 
 export const invite = {
   verified: {
@@ -12,7 +12,7 @@ export const invite = {
   },
   declined: {
     title: (name) => `You have declined to be a contact for ${name}`,
-    what: "We will let them know, and won't email you about them again.",
+    what: "We will let them know. Our emails stop, and they can't invite you again for 30 days.",
   },
   changeOfMind: "Changed your mind?",
 };

@@ -59,7 +59,7 @@ export const test = {
 
 export const ended = {
   title: (name) => `对${name}的守护已终止`,
-  what: (who) => `${who}的账号在警报解除前被注销了。这是最后一封邮件，之前的链接均已失效。`,
+  what: (who) => `${who}的账号在警报解除前被删除了。这是最后一封邮件，之前的链接均已失效。`,
   unknown: (name) => `我们无法确定${name}是否平安。如果您还没有联系上，请继续联系。`,
 };
 
@@ -67,7 +67,7 @@ export const contactConfirmed = {
   title: (name) => `${name}已成为您的紧急联系人`,
   what: (who) => `${who}已经确认。如果您长时间没有报平安，我们会发邮件通知对方。`,
   wrongAddress:
-    "请核对一下邮箱地址。紧急情况下，您分享的信息会发到这个邮箱；如果地址有误，请在应用里修改或删除这位联系人。",
+    "请核对一下邮箱地址。紧急情况下，您共享的信息会发到这个邮箱；如果地址有误，请在应用里修改或删除这位联系人。",
 };
 
 export const contactDeclined = {

@@ -10,7 +10,7 @@ export const invite = {
   },
   declined: {
     title: (name) => `您已拒绝做${name}的紧急联系人`,
-    what: "我们会告知对方，今后不再给您发与此人有关的邮件。",
+    what: "我们会告知对方并停止发信，对方30天内也不能再邀请您。",
   },
   changeOfMind: "改变主意了？",
 };
@@ -19,8 +19,9 @@ export const alert = {
   callButton: (phone) => `拨打 ${phone}`,
   handleTitle: "告诉其他联系人",
   handle: "我来处理",
-  handleTells: "点击后，我们会告知其他联系人。本人报平安后，警报才会解除。",
-  handleStopsRepeats: "点击后，我们会告知其他联系人，并停止重复发信。本人报平安后，警报才会解除。",
+  handleTells: "点了之后，我们会告知其他联系人。本人报平安后，警报才会解除。",
+  handleStopsRepeats:
+    "点了之后，我们会告知其他联系人，并停止重复发信。本人报平安后，警报才会解除。",
   handledByMeTitle: "您正在处理",
   handledByMe: (when) => `您已在${when}表示会处理。警报解除后，我们会发邮件通知您。`,
   handlersTitle: "还有谁在处理",

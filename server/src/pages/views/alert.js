@@ -56,6 +56,7 @@ function whatToDo({ words, times, person: { name, phone }, afterOutage, emergenc
       <li>${alert.ring(name)}</li>
     </ol>`,
     paragraphs(afterOutage && alert.afterOutage(name)),
+    hint(alert.fromAbroad),
     hint(alert.automatic),
     emergencyDueAt && hint(alert.emergencyDue(times.full(emergencyDueAt))),
   );
