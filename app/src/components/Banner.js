@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Tappable from "~/components/Tappable";
+import useSpoken from "~/components/useSpoken";
 import { RADIUS, SPACE, TARGET, useTheme } from "~/theme";
 
 export const TONE_ICONS = {
@@ -15,6 +16,7 @@ export const TONE_ICONS = {
 /** `action` is `{ label, onPress, testID? }`. */
 export default function Banner({ tone = "info", icon, title, message, action, ...props }) {
   const { tones } = useTheme();
+  useSpoken(props.role === "alert" && [title, message].filter(Boolean).join(" "));
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }]} {...props}>
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />

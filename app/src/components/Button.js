@@ -1,10 +1,8 @@
-import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
-
 import Icon from "~/components/Icon";
+import Spinner from "~/components/Spinner";
 import Text from "~/components/Text";
 import Tappable from "~/components/Tappable";
-import { colorOf, RADIUS, SPACE, TARGET, themedStyles, useTheme } from "~/theme";
+import { RADIUS, SPACE, TARGET, themedStyles } from "~/theme";
 
 const INK = {
   primary: "onPrimary",
@@ -17,7 +15,7 @@ const INK = {
 /** `kind` is primary, secondary, quiet, danger or quietDanger. While `busy` it takes no taps. */
 export default function Button({ label, icon, kind = "primary", busy, onPress, style, ...props }) {
   const styles = useStyles();
-  const theme = useTheme();
+
   return (
     <Tappable
       aria-busy={busy}
@@ -25,11 +23,7 @@ export default function Button({ label, icon, kind = "primary", busy, onPress, s
       style={[styles.button, styles[kind], style]}
       {...props}
     >
-      {busy && (
-        <View aria-hidden>
-          <ActivityIndicator size={22} color={colorOf(theme, INK[kind])} />
-        </View>
-      )}
+      {busy && <Spinner tone={INK[kind]} />}
       {!busy && icon && <Icon name={icon} size={22} tone={INK[kind]} />}
       <Text variant="label" tone={INK[kind]} center style={styles.label}>
         {label}

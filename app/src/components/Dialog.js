@@ -1,4 +1,5 @@
 import { Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Heading from "~/components/Heading";
 import { RADIUS, SPACE, themedStyles } from "~/theme";
@@ -6,9 +7,12 @@ import { RADIUS, SPACE, themedStyles } from "~/theme";
 /** Shown while it is mounted. Escape and Android's back button call `onClose`. */
 export default function Dialog({ title, onClose, children, testID }) {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <View style={styles.backdrop}>
+      <View
+        style={[styles.backdrop, { paddingTop: top + SPACE.xl, paddingBottom: bottom + SPACE.xl }]}
+      >
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content} testID={testID}>
           <Heading variant="title">{title}</Heading>
           {children}
@@ -24,7 +28,7 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: SPACE.lg,
-    paddingVertical: 56,
+
     backgroundColor: colors.backdrop,
   },
   dialog: {

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import ErrorText from "~/components/ErrorText";
 import Text from "~/components/Text";
 import { RADIUS, SPACE, themedStyles, TYPE } from "~/theme";
 
@@ -11,9 +12,7 @@ export default function Field({ label, help, error, noteId, children, testID }) 
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
-        <Text tone="danger" role="alert" id={noteId} testID={testID && `${testID}-error`}>
-          {error}
-        </Text>
+        <ErrorText message={error} id={noteId} testID={testID && `${testID}-error`} />
       ) : (
         Boolean(help) && (
           <Text variant="caption" tone="muted" id={noteId}>
@@ -38,6 +37,11 @@ export const useFieldStyles = themedStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.md,
   },
   typed: { fontFamily: TYPE.body.fontFamily, fontSize: 18, color: colors.text },
-  wrong: { borderColor: tones.danger.strong, borderWidth: 2, paddingHorizontal: 13 },
+  wrong: {
+    borderColor: tones.danger.strong,
+    outlineColor: tones.danger.strong,
+    borderWidth: 2,
+    paddingHorizontal: 13,
+  },
   multiline: { minHeight: 140, textAlignVertical: "top" },
 }));

@@ -3,6 +3,7 @@ import { useContext, useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import useScrollArea from "~/components/useScrollArea";
 import { COLUMN, SPACE, themedStyles } from "~/theme";
 
 /**
@@ -14,6 +15,7 @@ export default function Screen({ children, footer, scroll = true, testID }) {
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const page = useRef(null);
+  const [scrollArea, overflows] = useScrollArea();
   // KeyboardAvoidingView takes itself to be at the top of the window, and the header's height varies.
   const [top, setTop] = useState(0);
 
@@ -32,6 +34,7 @@ export default function Screen({ children, footer, scroll = true, testID }) {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         {scroll ? (
           <ScrollView
+            {...scrollArea}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -41,7 +44,9 @@ export default function Screen({ children, footer, scroll = true, testID }) {
         ) : (
           <View style={[styles.fill, COLUMN]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, (overflows || !scroll) && styles.edge]}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -50,6 +55,16 @@ export default function Screen({ children, footer, scroll = true, testID }) {
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  content: { ...COLUMN, flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
-  footer: { ...COLUMN, padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.sm },
+  content: { ...COLUMN, flexGrow: 1, padding: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.lg },
+  footer: {
+    ...COLUMN,
+    maxHeight: "75%",
+    padding: SPACE.lg,
+    paddingTop: SPACE.md,
+    gap: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: "transparent",
+  },
+  // Shows that the page goes on beneath the footer.
+  edge: { borderColor: colors.divider },
 }));

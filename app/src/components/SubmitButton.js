@@ -2,13 +2,19 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import ErrorBanner from "~/components/ErrorBanner";
+import FooterNote from "~/components/FooterNote";
 
-/** A screen's footer for a form of `useSchemaForm`: why saving failed, and the button. */
-export default function SubmitButton({ form: { submit, busy, error }, ...button }) {
+/** Why it failed, and the button. `form` is from `useSchemaForm` or `useAction`. */
+export default function SubmitButton({ form, errorTitle, ...button }) {
   const { t } = useTranslation();
+  const { run, submit = run, busy, error } = form;
   return (
     <>
-      <ErrorBanner message={error} />
+      {Boolean(error) && (
+        <FooterNote>
+          <ErrorBanner title={errorTitle} message={error} />
+        </FooterNote>
+      )}
       <Button label={t("common.save")} busy={busy} onPress={submit} {...button} />
     </>
   );

@@ -1,30 +1,45 @@
 import { View } from "react-native";
 
+import ErrorText from "~/components/ErrorText";
 import Icon from "~/components/Icon";
-import Row from "~/components/Row";
-import { RADIUS, themedStyles } from "~/theme";
+import Tappable from "~/components/Tappable";
+import Text from "~/components/Text";
+import { RADIUS, SPACE, themedStyles } from "~/theme";
 
-/** The whole row is the switch, which makes a far larger target than the platform's own. */
-export default function SwitchRow({ value, onChange, ...props }) {
+/**
+ * The whole row is the switch, which makes a far larger target than the platform's own. `detail`
+ * runs under the switch too, as beside it large text would get a few words a line.
+ */
+export default function SwitchRow({ title, detail, error, value, onChange, ...props }) {
   const styles = useStyles();
   return (
-    <Row
+    <Tappable
       role="switch"
       aria-checked={Boolean(value)}
       onPress={() => onChange(!value)}
-      trailing={
+      style={styles.row}
+      {...props}
+    >
+      <View style={styles.top}>
+        <Text variant="label" style={styles.title}>
+          {title}
+        </Text>
         <View style={[styles.track, value && styles.trackOn]}>
           <View style={[styles.thumb, value && styles.thumbOn]}>
             {value && <Icon name="check" size={16} tone="primary" />}
           </View>
         </View>
-      }
-      {...props}
-    />
+      </View>
+      {Boolean(detail) && <Text tone="muted">{detail}</Text>}
+      {Boolean(error) && <ErrorText message={error} testID="row-error" />}
+    </Tappable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  row: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  top: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  title: { flex: 1 },
   track: {
     width: 52,
     height: 32,

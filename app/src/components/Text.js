@@ -1,6 +1,10 @@
-import { Text as NativeText } from "react-native";
+import { Text as NativeText, StyleSheet } from "react-native";
 
 import { colorOf, TYPE, useTheme } from "~/theme";
+
+// Text that is large already grows less, as the systems' own does, so that a title leaves room for
+// what it is about.
+const MAX_SCALE = { display: 1.5, title: 1.6 };
 
 /**
  * `variant` is display, title, heading, label, body or caption. `tone` is text, muted, info, safe,
@@ -10,9 +14,12 @@ export default function Text({ variant = "body", tone = "text", center, style, .
   const color = colorOf(useTheme(), tone);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      style={[TYPE[variant], { color }, center && { textAlign: "center" }, style]}
+      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
+      style={[styles.text, TYPE[variant], { color }, center && { textAlign: "center" }, style]}
       {...props}
     />
   );
 }
+
+// Without it a browser lets a long word push the rest of its row off the screen.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

@@ -27,7 +27,13 @@ function Toast({ toast }) {
     <View style={[styles.layer, { top }]}>
       <View style={[styles.toast, colours]}>
         <Icon name={TONE_ICONS[tone]} tone={tone} />
-        <Text variant="label" tone={tone} style={styles.message} testID="toast">
+        <Text
+          variant="label"
+          tone={tone}
+          maxFontSizeMultiplier={1.4}
+          style={styles.message}
+          testID="toast"
+        >
           {message}
         </Text>
       </View>

@@ -7,14 +7,14 @@ import { resumeMonitoring } from "~/stores/user";
 
 export default function ResumeButton({ onResumed, testID }) {
   const { t } = useTranslation();
-  const { run, ...resuming } = useAction(async () => {
+  const resuming = useAction(async () => {
     await resumeMonitoring();
     showToast(t("home.resumed"));
     onResumed?.();
   });
   return (
     <SubmitButton
-      form={{ submit: run, ...resuming }}
+      form={resuming}
       kind="secondary"
       icon="play"
       label={t("home.resume")}

@@ -4,16 +4,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
-import Button from "~/components/Button";
 import ErrorBanner from "~/components/ErrorBanner";
 import Screen from "~/components/Screen";
 import SubmitButton from "~/components/SubmitButton";
 import ContactFields, { useContactForm } from "~/containers/ContactFields";
+import DeleteButton from "~/containers/DeleteButton";
 import useAction from "~/hooks/useAction";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
 import { formatWhen } from "~/i18n/format";
 import { inviteAgain, removeContact, useContacts } from "~/stores/contacts";
-import { confirm, showToast } from "~/stores/feedback";
+import { showToast } from "~/stores/feedback";
 
 function Standing({ contact }) {
   const { t } = useTranslation();
@@ -54,31 +54,20 @@ export default function Contact({ route }) {
   const form = useContactForm({ contact, onSaved: () => close() });
   const close = useLeaveGuard(form.formState.isDirty);
 
-  const remove = useAction(async () => {
-    const isLast = !contacts.some((other) => other.id !== contact.id && takesMail(other));
-    const agreed = await confirm({
-      title: t("contacts.remove.question", { name: contact.name }),
-      message: t(isLast ? "contacts.remove.last" : "contacts.remove.message"),
-      confirmLabel: t("common.delete"),
-      destructive: true,
-    });
-    if (!agreed) return;
-    await removeContact(contact.id);
-    close();
-  });
+  const isLast = !contacts.some((other) => other.id !== contact?.id && takesMail(other));
 
   return (
     <Screen testID="contact-screen" footer={<SubmitButton form={form} testID="contact-save" />}>
       {contact && <Standing contact={contact} />}
       <ContactFields control={form.control} />
-      <ErrorBanner message={remove.error} />
       {contact && (
-        <Button
-          kind="quietDanger"
-          icon="delete-outline"
+        <DeleteButton
           label={t("contacts.remove.action")}
-          busy={remove.busy}
-          onPress={remove.run}
+          question={{
+            title: t("contacts.remove.question", { name: contact.name }),
+            message: t(isLast ? "contacts.remove.last" : "contacts.remove.message"),
+          }}
+          onDelete={() => removeContact(contact.id).then(close)}
           testID="contact-delete"
         />
       )}

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import EmptyState from "~/components/EmptyState";
-import ErrorBanner from "~/components/ErrorBanner";
 import Row from "~/components/Row";
 import Screen from "~/components/Screen";
 import Text from "~/components/Text";
@@ -79,6 +78,8 @@ export default function Contacts({ navigation }) {
             icon="email-fast-outline"
             title={t("contacts.test.title")}
             onPress={test.run}
+            busy={test.busy}
+            error={test.error}
             testID="contacts-test"
           />
         )}
@@ -89,7 +90,6 @@ export default function Contacts({ navigation }) {
           testID="contacts-history"
         />
       </Card>
-      <ErrorBanner message={test.error} />
     </Screen>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
 import Button from "~/components/Button";
-import ErrorBanner from "~/components/ErrorBanner";
+import FooterNote from "~/components/FooterNote";
 import Screen from "~/components/Screen";
+import SubmitButton from "~/components/SubmitButton";
 import Text from "~/components/Text";
 import useAction from "~/hooks/useAction";
 import { whenOnScreen } from "~/lib/foreground";
@@ -40,16 +41,18 @@ function TagButtons() {
   }
   return (
     <>
-      <ErrorBanner message={scan.error} />
       {result && (
-        <Banner
-          tone={TONES[result] ?? "caution"}
-          role="alert"
-          message={t(`handsFree.nfc.results.${result}`)}
-          testID="nfc-result"
-        />
+        <FooterNote>
+          <Banner
+            tone={TONES[result] ?? "caution"}
+            role="alert"
+            message={t(`handsFree.nfc.results.${result}`)}
+            testID="nfc-result"
+          />
+        </FooterNote>
       )}
-      <Button
+      <SubmitButton
+        form={scan}
         icon="nfc"
         label={t("handsFree.nfc.write")}
         onPress={() => scan.run(setUpTag)}

@@ -2,9 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import Button from "~/components/Button";
-import ErrorBanner from "~/components/ErrorBanner";
 import Screen from "~/components/Screen";
+import SubmitButton from "~/components/SubmitButton";
 import Text from "~/components/Text";
 import useAction from "~/hooks/useAction";
 import Steps from "~/scenes/HandsFree/Steps";
@@ -19,16 +18,12 @@ export default function VoiceGuide() {
   const make = useAction(async () => setIssued(await issueToken("shortcut")));
 
   const footer = !live && (
-    <>
-      <ErrorBanner message={make.error} />
-      <Button
-        icon="key-outline"
-        label={t("handsFree.voice.make")}
-        busy={make.busy}
-        onPress={make.run}
-        testID="voice-make"
-      />
-    </>
+    <SubmitButton
+      form={make}
+      icon="key-outline"
+      label={t("handsFree.voice.make")}
+      testID="voice-make"
+    />
   );
   // A new key starts the page again, so that it is in view however far the user had scrolled.
   return (

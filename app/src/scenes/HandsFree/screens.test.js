@@ -43,10 +43,13 @@ test("a reminder is pushed at half the window, and shows once, in the app", asyn
   expect(await user.get("/alerts")).toMatchObject([{ kind: "reminder", channel: "push" }]);
   expect(shown()).toEqual([]);
 
+  await gone("instant-check-in");
+  await press("tab-settings");
   await press("instant-later");
   await gone("instant-reminder");
   await world.advance(HOUR);
   await press("instant-check-in");
+  await press("tab-home");
   await see("home-state", "Safe");
   await gone("instant-reminder");
 

@@ -26,7 +26,7 @@ function Figure({ above, figure, below, variant = "display" }) {
       <Text center tone="muted">
         {above}
       </Text>
-      <Text center variant={variant} maxFontSizeMultiplier={1.5} testID="home-countdown">
+      <Text center variant={variant} testID="home-countdown">
         {figure}
       </Text>
       {below && (
@@ -83,7 +83,7 @@ function useAnnouncedChange(words) {
   }, [words]);
 }
 
-export default function Status({ watch, due, now, children }) {
+export default function Status({ watch, due, now }) {
   const { t } = useTranslation();
   const gap = useCoverageGap();
   const label = t(`home.states.${watch.state}`);
@@ -114,7 +114,6 @@ export default function Status({ watch, due, now, children }) {
         </View>
       )}
       <NextStep watch={watch} due={due} now={now} />
-      {children}
     </Card>
   );
 }

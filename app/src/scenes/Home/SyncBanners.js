@@ -9,6 +9,7 @@ import { t } from "~/i18n";
 import { describeError } from "~/i18n/errors";
 import { formatWhen } from "~/i18n/format";
 import { showToast } from "~/stores/feedback";
+import { useSession } from "~/stores/session";
 import { sync } from "~/stores/sync";
 import { dismissRefusedTaps, useTaps } from "~/stores/taps";
 import { useUser } from "~/stores/user";
@@ -30,7 +31,10 @@ function useOverdue(waiting) {
       clearTimeout(timer);
       setOverdue(false);
       const { unsent, refused } = useTaps.getState();
-      if (shown && unsent.length + refused.length === 0) showToast(t("home.outcome.sent"));
+      // Signing out empties the queue too.
+      const gotThrough =
+        unsent.length + refused.length === 0 && useSession.getState().status === "open";
+      if (shown && gotThrough) showToast(t("home.outcome.sent"));
     };
   }, [waiting]);
   return waiting && overdue;

@@ -2,6 +2,7 @@ import { isAlert } from "@living-alone/rules/timers";
 
 import Screen from "~/components/Screen";
 import CheckInButton from "~/containers/CheckInButton";
+import { ReminderBanner } from "~/containers/InstantReminder";
 import MedicalReviewPrompt from "~/containers/MedicalReviewPrompt";
 import PermissionBanner from "~/containers/PermissionBanner";
 import TrialNotice from "~/containers/TrialNotice";
@@ -18,13 +19,13 @@ export default function Home() {
   return (
     <Screen testID="home-screen" footer={<CheckInButton />}>
       <SyncBanners watch={watch} due={due} />
-      <Status watch={watch} due={due} now={now}>
-        <Energy />
-      </Status>
+      <ReminderBanner />
+      <Status watch={watch} due={due} now={now} />
       {isAlert(watch.state) && <AlertReport alert={me.alert} />}
       <Coverage />
       <PermissionBanner />
       <LostKeyBanner />
+      <Energy />
       <MedicalReviewPrompt />
       <TrialNotice />
     </Screen>

@@ -4,13 +4,12 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
-import ErrorBanner from "~/components/ErrorBanner";
-import useAction from "~/hooks/useAction";
+import DeleteButton from "~/containers/DeleteButton";
 import Form from "~/scenes/Medical/Form";
 import { PARTS } from "~/scenes/Medical/parts";
 import useDraftForm from "~/scenes/Medical/useDraftForm";
 import useTitle from "~/scenes/Medical/useTitle";
-import { confirm, showToast } from "~/stores/feedback";
+import { showToast } from "~/stores/feedback";
 import { saveEntry, useMedical } from "~/stores/medical";
 
 const blankEntry = (part) =>
@@ -49,26 +48,18 @@ export default function Entry({ navigation, route: { params: target } }) {
     addsAnother.current = false;
   }
 
-  const remove = useAction(async () => {
-    const agreed = await confirm({
-      title: t("medical.list.removeQuestion", { name: old.name }),
-      confirmLabel: t("medical.list.remove"),
-      destructive: true,
-    });
-    if (!agreed) return;
+  async function remove() {
     await saveEntry(part, { old, draftId: form.draftId });
     navigation.goBack();
-  });
+  }
 
   return (
     <Form form={form} part={part} autoFocus={!old}>
-      <ErrorBanner message={remove.error} />
       {old ? (
-        <Button
-          kind="quietDanger"
-          icon="delete-outline"
+        <DeleteButton
           label={t("medical.list.remove")}
-          onPress={remove.run}
+          question={{ title: t("medical.list.removeQuestion", { name: old.name }) }}
+          onDelete={remove}
           testID="medical-remove"
         />
       ) : (

@@ -12,7 +12,6 @@ import { useTranslation } from "react-i18next";
 import Card from "~/components/Card";
 import Row from "~/components/Row";
 import SwitchRow from "~/components/SwitchRow";
-import Text from "~/components/Text";
 import useAction from "~/hooks/useAction";
 import { t } from "~/i18n";
 import { formatList } from "~/i18n/format";
@@ -33,14 +32,9 @@ function Sharing({ contact }) {
       value={change.busy ? wanted : contact.shareMedical}
       aria-busy={change.busy}
       onChange={change.run}
+      error={change.error}
       testID={`medical-share-${contact.email}`}
-    >
-      {change.error && (
-        <Text tone="danger" role="alert" testID="medical-share-error">
-          {change.error}
-        </Text>
-      )}
-    </SwitchRow>
+    />
   );
 }
 

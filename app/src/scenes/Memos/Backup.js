@@ -39,7 +39,7 @@ function Steps({ code, used, onRenewed }) {
   const [written, setWritten] = useState(used);
   const [made, setMade] = useState(null);
 
-  const { run, ...saving } = useAction(async () => {
+  const saving = useAction(async () => {
     const name = `memo-backup-${momentAt(now()).format("YYYY-MM-DD")}.txt`;
     const keep = (text) => saveFile({ name, mimeType: "text/plain", text });
     setMade({ name, ...(await makeBackup({ code, note: t("memos.backup.note"), keep })) });
@@ -54,27 +54,26 @@ function Steps({ code, used, onRenewed }) {
   });
 
   const footer = (
-    <>
+    <SubmitButton
+      form={saving}
+      icon="content-save-outline"
+      label={t("memos.backup.save")}
+      disabled={!written}
+      testID="backup-save"
+    />
+  );
+  // The page starts again once the file is made, so that the news is in view.
+  return (
+    <Screen key={Boolean(made)} testID="backup-screen" footer={footer}>
       {made && (
         <Banner
           tone={made.unreadable > 0 ? "caution" : "safe"}
-          role="status"
+          role="alert"
           title={t("memos.backup.made", { count: made.count })}
           message={t(made.unreadable > 0 ? "memos.backup.leftOut" : "memos.backup.keepFile", made)}
           testID="backup-made"
         />
       )}
-      <SubmitButton
-        form={{ submit: run, ...saving }}
-        icon="content-save-outline"
-        label={t("memos.backup.save")}
-        disabled={!written}
-        testID="backup-save"
-      />
-    </>
-  );
-  return (
-    <Screen testID="backup-screen" footer={footer}>
       <Text>{t("memos.backup.explanation")}</Text>
       <CodeCard code={code} />
       {used ? (

@@ -7,7 +7,7 @@ import Screen from "~/components/Screen";
 import { describeError } from "~/i18n/errors";
 import { logUnexpected } from "~/lib/logger";
 import { newId } from "~/lib/random";
-import DeleteButton from "~/scenes/Memos/DeleteButton";
+import DeleteMemo from "~/scenes/Memos/DeleteMemo";
 import Form from "~/scenes/Memos/Form";
 import Standing from "~/scenes/Memos/Standing";
 import { useMemos } from "~/stores/memoList";
@@ -48,7 +48,7 @@ export default function Editor({ route, navigation }) {
             message={t(`memos.unreadable.${opened.problem}`)}
             testID="memo-unreadable"
           />
-          <DeleteButton memo={memo} onDelete={remove} />
+          <DeleteMemo memo={memo} onDelete={remove} />
         </>
       )}
     </Screen>

@@ -12,7 +12,7 @@ import SubmitButton from "~/components/SubmitButton";
 import useAction from "~/hooks/useAction";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
 import useSchemaForm from "~/hooks/useSchemaForm";
-import DeleteButton from "~/scenes/Memos/DeleteButton";
+import DeleteMemo from "~/scenes/Memos/DeleteMemo";
 import Delivery from "~/scenes/Memos/Delivery";
 import Standing from "~/scenes/Memos/Standing";
 import TextFields from "~/scenes/Memos/TextFields";
@@ -118,9 +118,7 @@ export default function Form({ id, memo, opened, idea }) {
       {opened.draft && <DraftNotice onDiscard={() => closeAfter(keeper.discard)} />}
       <TextFields control={form.control} setFocus={form.setFocus} idea={idea} />
       <Delivery deliver={deliver} contactIds={contactIds} onChange={choose} />
-      {opened.text && (
-        <DeleteButton memo={memo} onDelete={() => closeAfter(() => deleteMemo(id))} />
-      )}
+      {opened.text && <DeleteMemo memo={memo} onDelete={() => closeAfter(() => deleteMemo(id))} />}
     </Screen>
   );
 }

@@ -17,6 +17,9 @@ import { announce } from "~/lib/announce";
 import { pickFile } from "~/lib/pickFile";
 import { restoreBackup } from "~/stores/memoBackup";
 
+const headlineOf = (count, t) =>
+  t(count > 0 ? "memos.restore.done" : "memos.restore.nothing", { count });
+
 function Done({ restored, skipped, onClose }) {
   const { t } = useTranslation();
   const details = [
@@ -29,7 +32,7 @@ function Done({ restored, skipped, onClose }) {
     >
       <EmptyState
         icon="check-circle-outline"
-        title={t("memos.restore.done", { count: restored })}
+        title={headlineOf(restored, t)}
         message={details.filter(Boolean).join("\n")}
         testID="restore-done"
       />
@@ -54,7 +57,7 @@ export default function Restore({ navigation }) {
     const read = readRecoveryCode(typed);
     const result = read.code ? await restoreBackup(file.backup, read.code) : read;
     if (result.problem === "damaged") return setFile({ name: file.name, problem: "damaged" });
-    if (!result.problem) announce(t("memos.restore.done", { count: result.restored }));
+    if (!result.problem) announce(headlineOf(result.restored, t));
     setOutcome(result);
   });
 
@@ -63,11 +66,7 @@ export default function Restore({ navigation }) {
   const describe = ({ problem, length }) =>
     problem && t(`memos.restore.problems.${problem}`, { length, expected: CODE_LENGTH });
   const footer = file?.backup ? (
-    <SubmitButton
-      form={{ ...restore, submit: restore.run }}
-      label={t("memos.restore.action")}
-      testID="restore-submit"
-    />
+    <SubmitButton form={restore} label={t("memos.restore.action")} testID="restore-submit" />
   ) : (
     <Button
       icon="folder-open-outline"

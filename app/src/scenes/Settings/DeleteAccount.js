@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
 import Card from "~/components/Card";
-import ErrorBanner from "~/components/ErrorBanner";
 import Heading from "~/components/Heading";
 import Row from "~/components/Row";
 import Screen from "~/components/Screen";
+import SubmitButton from "~/components/SubmitButton";
 import useAction from "~/hooks/useAction";
 import { deleteAccount } from "~/stores/account";
 import { confirm } from "~/stores/feedback";
@@ -27,17 +26,14 @@ export default function DeleteAccount() {
   });
 
   const footer = (
-    <>
-      <ErrorBanner title={t("settings.delete.failed")} message={deletion.error} />
-      <Button
-        kind="danger"
-        icon="delete-outline"
-        label={t("settings.delete.title")}
-        busy={deletion.busy}
-        onPress={deletion.run}
-        testID="delete-account"
-      />
-    </>
+    <SubmitButton
+      form={deletion}
+      errorTitle={t("settings.delete.failed")}
+      kind="danger"
+      icon="delete-outline"
+      label={t("settings.delete.title")}
+      testID="delete-account"
+    />
   );
   return (
     <Screen testID="delete-screen" footer={footer}>

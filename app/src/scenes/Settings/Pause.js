@@ -36,7 +36,7 @@ export default function Pause({ navigation }) {
   const until = length === "date" ? picked : now + length * DAY;
   const problem = Number.isNaN(until) ? { reason: "date-time" } : pauseProblem(until, now);
 
-  const { run, ...saving } = useAction(async () => {
+  const saving = useAction(async () => {
     if (problem) throw new Failure("invalid", { problems: { pausedUntil: problem } });
     await pauseUntil(until);
     showToast(t("settings.pause.until", { when: formatWhen(until) }));
@@ -45,7 +45,7 @@ export default function Pause({ navigation }) {
 
   const footer = (
     <SubmitButton
-      form={{ submit: run, ...saving }}
+      form={saving}
       icon="pause"
       label={t(paused ? "settings.pause.change" : "settings.pause.title")}
       testID="pause-save"

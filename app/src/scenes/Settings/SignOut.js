@@ -35,13 +35,13 @@ export default function SignOut({ navigation }) {
   const { watch, due } = useWatch();
   const hasUnsent = useTaps((taps) => taps.unsent.length > 0);
   const [erase, setErase] = useState(false);
-  const { run, ...leaving } = useAction(async () => {
+  const leaving = useAction(async () => {
     if (!erase || (await confirmErasing())) await signOut({ erase });
   });
 
   const footer = (
     <SubmitButton
-      form={{ submit: run, ...leaving }}
+      form={leaving}
       icon="logout"
       label={t("settings.signOut.title")}
       testID="sign-out-confirm"

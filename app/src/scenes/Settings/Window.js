@@ -31,7 +31,7 @@ async function guardAgainstAlert(hours) {
   const choice = await ask({
     title: t("settings.window.guard.title"),
     message: t(`settings.window.guard.${alerted.length > 0 ? state : "nobody"}`, {
-      hours,
+      hours: state === "emergency" ? 2 * hours : hours,
       names: formatList(alerted.map(({ name }) => name)),
     }),
     choices: [
@@ -50,7 +50,7 @@ export default function Window() {
   const { watch, now } = useWatch();
   const [hours, setHours] = useState(watch.windowHours);
   const close = useLeaveGuard(hours !== watch.windowHours);
-  const { run, ...saving } = useAction(async () => {
+  const saving = useAction(async () => {
     if (!(await guardAgainstAlert(hours))) return;
     await changeUser({ windowHours: hours });
     showToast(t("common.saved"));
@@ -59,10 +59,7 @@ export default function Window() {
 
   const paused = watch.state === "paused";
   return (
-    <Screen
-      testID="window-screen"
-      footer={<SubmitButton form={{ submit: run, ...saving }} testID="window-save" />}
-    >
+    <Screen testID="window-screen" footer={<SubmitButton form={saving} testID="window-save" />}>
       <Text>{t("settings.window.explanation")}</Text>
       <WindowPicker
         hours={hours}

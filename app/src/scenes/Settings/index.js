@@ -2,7 +2,6 @@ import { isVerified } from "@living-alone/rules/recipients";
 import { useTranslation } from "react-i18next";
 
 import Card from "~/components/Card";
-import ErrorBanner from "~/components/ErrorBanner";
 import Row from "~/components/Row";
 import Screen from "~/components/Screen";
 import Section from "~/components/Section";
@@ -107,6 +106,8 @@ export default function Settings({ navigation }) {
             icon="cellphone-remove"
             title={t("settings.others.title")}
             onPress={signOutOthers.run}
+            busy={signOutOthers.busy}
+            error={signOutOthers.error}
             testID="settings-sign-out-others"
           />
           <Row
@@ -117,7 +118,6 @@ export default function Settings({ navigation }) {
           />
         </Card>
       </Section>
-      <ErrorBanner message={signOutOthers.error} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { BackHandler, Platform } from "react-native";
 
 import Header from "~/components/Header";
+import { announce } from "~/lib/announce";
 import ContactStep from "~/scenes/Setup/ContactStep";
 import ReminderStep from "~/scenes/Setup/ReminderStep";
 import WindowStep from "~/scenes/Setup/WindowStep";
@@ -30,13 +31,16 @@ export default function Setup() {
     return () => listener.remove();
   }, [step]);
 
+  // The steps share a screen, so nothing else tells a screen reader that the next has come.
+  const title = t("setup.step", { step: step + 1, steps: STEPS.length });
+  useEffect(() => {
+    announce(title);
+  }, [title]);
+
   const Step = STEPS[step];
   return (
     <>
-      <Header
-        title={t("setup.step", { step: step + 1, steps: STEPS.length })}
-        onBack={step > 0 ? () => setStep(step - 1) : undefined}
-      />
+      <Header title={title} onBack={step > 0 ? () => setStep(step - 1) : undefined} />
       <Step onDone={() => setStep(step + 1)} />
     </>
   );

@@ -17,7 +17,7 @@ import { useSession } from "~/stores/session";
 import { SPACE } from "~/theme";
 
 const POINTS = { tap: "gesture-tap", remind: "bell-ring-outline", alert: "email-alert-outline" };
-const NOTICE_TONES = { expired: "caution", signedOut: "info", deleted: "safe" };
+const NOTICE_TONES = { expired: "caution", signedOut: "info", deleted: "safe", gone: "caution" };
 
 export default function Welcome({ navigation }) {
   const { t } = useTranslation();
