@@ -23,14 +23,8 @@ for (const [locale, colorScheme] of [
 ]) {
   test(`the pages meet WCAG 2.2 AA in ${locale}, ${colorScheme}`, async () => {
     const page = await open({ colorScheme });
-    for (const name of [
-      "alertPage",
-      "alertPage unverified",
-      "invitePage verified",
-      "checkInPage",
-      "inboxPage",
-    ]) {
-      await page.setContent(draw(pages[name], locale));
+    for (const [name, model] of Object.entries(pages)) {
+      await page.setContent(draw(model, locale));
       await assertAccessible(page, name);
     }
   });
