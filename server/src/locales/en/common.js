@@ -60,7 +60,7 @@ export const alert = {
   visit: "If there is no answer, go round, or ask a neighbour to knock.",
   ring: (name) => `If you still can't reach them, call the emergency services where ${name} lives.`,
   fromAbroad:
-    "From another country, a short emergency number won't reach them. Ask someone there to call, or look up the full number of their local police.",
+    "Short emergency numbers don't work from another country. If you are abroad, ask someone there to call, or look up the full number of the police there.",
   emergencyDue: (when) => `If there is still no check-in, this becomes an emergency on ${when}.`,
   unverified: (who) =>
     `${who} named you as an emergency contact, but you have not confirmed it. Only confirmed contacts get the emergency email.`,
