@@ -70,14 +70,14 @@ function withStreaks(days) {
 
 /** Unlocks what `progress` and this check-in have earned. A merged check-in gets only this. */
 export function unlock(progress, { at, source }) {
-  const earned = ACHIEVEMENT_CODES.filter((code) =>
-    code === "firstNfc" ? source === "nfc" : progress.bestStreak >= STREAK_GOALS[code],
-  );
-  const unlocked = {
-    ...Object.fromEntries(earned.map((code) => [code, at])),
-    ...progress.unlocked,
+  const isEarned = (code) =>
+    code === "firstNfc" ? source === "nfc" : progress.bestStreak >= STREAK_GOALS[code];
+  const fresh = ACHIEVEMENT_CODES.filter((code) => !(code in progress.unlocked) && isEarned(code));
+  if (fresh.length === 0) return progress;
+  return {
+    ...progress,
+    unlocked: { ...progress.unlocked, ...Object.fromEntries(fresh.map((code) => [code, at])) },
   };
-  return { ...progress, unlocked };
 }
 
 /** False only after a clock has jumped back by days; `recount` is then the way. */

@@ -62,8 +62,9 @@ export function deadlines(watch) {
 
 /** Every moment of a cycle at which a reminder is due. */
 export function reminderTimes({ reminder, warning }) {
-  const count = Math.ceil((warning - reminder) / HOUR);
-  return Array.from({ length: count }, (_, index) => reminder + index * HOUR);
+  const times = [];
+  for (let at = reminder; at < warning; at += HOUR) times.push(at);
+  return times;
 }
 
 const firstAfter = (times, done) => times.find((at) => done === null || at > done) ?? Infinity;

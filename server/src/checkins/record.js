@@ -14,9 +14,19 @@ import { transact } from "../work.js";
 export const storedCheckIns = ({ db }) =>
   db.selectFrom("checkIns").selectAll().where("cursor", "is not", null);
 
+// It has every column from the start, because V8 is slow to add properties to a spread copy.
+function unplacedRow(tap, user, now) {
+  const { id = null, userId, source } = tap;
+  const { at, tappedAt, timeZone, localDate } = acceptTap(
+    { at: tap.at, timeZone: tap.timeZone ?? user.timeZone },
+    now,
+  );
+  return { id, userId, source, at, tappedAt, timeZone, localDate, cursor: null, mergedInto: null };
+}
+
 /** The rows that these check-ins may repeat, or be merged into. */
 async function findRelatives(work, checkIns, users) {
-  const sameId = await selectRows(work.db, "checkIns", "id", pluck(checkIns, "clientId"));
+  const sameId = await selectRows(work.db, "checkIns", "id", pluck(checkIns, "id"));
   const targets = await selectRows(work.db, "checkIns", "id", pluck(sameId, "mergedInto"));
   // Nothing stored is later than the last check-in, so the usual tap needs no search.
   const crowded = checkIns.filter(({ userId, at }) => {
@@ -45,27 +55,24 @@ async function admit(work, before, checkIns, relatives) {
   let user = before;
   let newest = null;
   const [rows, records] = [[], []];
-  for (const { clientId, ...checkIn } of checkIns) {
+  for (const checkIn of checkIns) {
     const known = [...relatives, ...rows];
-    let row = known.find(({ id }) => id === clientId);
+    let row = known.find(({ id }) => id === checkIn.id);
     if (!row) {
-      const mergedInto =
-        mergeTarget(
-          checkIn,
-          known.filter(({ cursor }) => cursor),
-        )?.id ?? null;
+      const stored = known.filter(({ cursor }) => cursor);
+      const mergedInto = mergeTarget(checkIn, stored)?.id ?? null;
       const cursor = mergedInto ? null : user.checkInCount + 1;
-      row = { ...checkIn, id: clientId ?? randomUUID(), cursor, mergedInto };
+      row = { ...checkIn, id: checkIn.id ?? randomUUID(), cursor, mergedInto };
       const progress = JSON.stringify(await progressWith(work, user, row, rows));
       user = { ...user, progress, checkInCount: cursor ?? user.checkInCount };
       if (!newest || (row.at - newest.at || row.tappedAt - newest.tappedAt) > 0) newest = row;
-      if (clientId || !mergedInto) rows.push(row);
+      if (checkIn.id || !mergedInto) rows.push(row);
     }
     records.push(known.find(({ id }) => id === row.mergedInto) ?? row);
   }
   // Only the newest moves the timers, or an older one's reminder would outlive its cycle.
   const change = newest ? applyToTimers(user, newest, work.now) : { watch: user, steps: [] };
-  return { ...change, rows, records };
+  return { watch: change.watch, steps: change.steps, rows, records };
 }
 
 /**
@@ -76,12 +83,7 @@ export async function recordTaps(work, taps) {
   const users = indexBy(await lockUsers(work, pluck(taps, "userId")), "id");
   const checkIns = taps
     .filter(({ userId }) => users.has(userId))
-    .map(({ userId, source, id, at, timeZone }) => ({
-      userId,
-      source,
-      clientId: id,
-      ...acceptTap({ at, timeZone: timeZone ?? users.get(userId).timeZone }, work.now),
-    }));
+    .map((tap) => unplacedRow(tap, users.get(tap.userId), work.now));
   const checkInsOf = groupBy(checkIns, "userId");
   const relativesOf = groupBy(await findRelatives(work, checkIns, users), "userId");
 

@@ -67,10 +67,14 @@ export function checkInRoutes(app, services) {
     },
     async handler({ token, body }) {
       const handsFree = token.kind !== "device";
-      const tap = { ...body, userId: token.userId, at: fromIso(body.at) };
-      const done = await recordTap(
-        handsFree ? { ...tap, source: token.kind, handsFreeTokenId: token.id } : tap,
-      );
+      const done = await recordTap({
+        userId: token.userId,
+        id: body.id,
+        at: fromIso(body.at),
+        timeZone: body.timeZone,
+        source: handsFree ? token.kind : body.source,
+        handsFreeTokenId: handsFree ? token.id : null,
+      });
       if (!done) throw unauthorized();
       const message = wordsFor(done.user.locale).checkIn.done;
       if (handsFree) return { message };

@@ -9,15 +9,16 @@ const names = (columns) => listOf(columns, (name) => name);
 
 const postgresRows = (table) => `json_populate_recordset(null::"${table}", $1)`;
 
+// The answer is JSON too, which is parsed far faster than the driver parses columns.
+const postgresSelect = (table, column, values, ending = "") => [
+  `select to_json(found) as row from "${table}" found where "${column}" = any($1) ${ending}`,
+  [values],
+];
+
 const POSTGRES = {
-  select: (table, column, values) => [
-    `select * from "${table}" where "${column}" = any($1)`,
-    [values],
-  ],
-  lock: (table, ids) => [
-    `select * from "${table}" where id = any($1) order by id for no key update`,
-    [ids],
-  ],
+  rowOf: ({ row }) => row,
+  select: postgresSelect,
+  lock: (table, ids) => postgresSelect(table, "id", ids, "order by id for no key update"),
   insert: (table, columns, rows) => [
     `insert into "${table}" (${names(columns)}) select ${names(columns)} from ${postgresRows(table)}`,
     [JSON.stringify(rows)],
@@ -33,6 +34,7 @@ const POSTGRES = {
 const sqliteValue = (name, column) => `incoming.value ->> '${column}'`;
 
 const SQLITE = {
+  rowOf: (row) => row,
   select: (table, column, values) => [
     `select * from "${table}" where "${column}" in (select value from json_each(?))`,
     [JSON.stringify(values)],
@@ -50,6 +52,6 @@ const SQLITE = {
   ],
 };
 
-/** Each function gives `[sql, parameters]` in the dialect of `db`. */
+/** The statements in the dialect of `db`, each as `[sql, parameters]`. `rowOf` reads a result. */
 export const bulkSql = (db) =>
   db.introspection instanceof PostgresIntrospector ? POSTGRES : SQLITE;

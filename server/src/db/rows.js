@@ -3,23 +3,26 @@ import { CompiledQuery } from "kysely";
 
 import { bulkSql } from "./bulkSql.js";
 
-const run = async (db, [text, parameters]) =>
-  (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
+async function run(db, statement, ...details) {
+  const dialect = bulkSql(db);
+  const { rows } = await db.executeQuery(CompiledQuery.raw(...dialect[statement](...details)));
+  return rows.map(dialect.rowOf);
+}
 
 export const selectRows = async (db, table, column, values) =>
-  values.length === 0 ? [] : run(db, bulkSql(db).select(table, column, values));
+  values.length === 0 ? [] : run(db, "select", table, column, values);
 
 /** Selects by id, and holds the rows until the transaction ends. The fixed order prevents deadlocks. */
-export const lockRows = (db, table, ids) => run(db, bulkSql(db).lock(table, ids));
+export const lockRows = (db, table, ids) => run(db, "lock", table, ids);
 
 /** Every row has the columns of the first. */
 export async function insertRows(db, table, rows) {
-  if (rows.length > 0) await run(db, bulkSql(db).insert(table, Object.keys(rows[0]), rows));
+  if (rows.length > 0) await run(db, "insert", table, Object.keys(rows[0]), rows);
 }
 
 /** Writes each row's own values of `columns`, by id. */
 export async function saveRows(db, table, rows, columns) {
-  if (rows.length > 0) await run(db, bulkSql(db).save(table, columns, rows));
+  if (rows.length > 0) await run(db, "save", table, columns, rows);
 }
 
 /** Makes the same `changes` to every row. */

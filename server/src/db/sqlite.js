@@ -41,6 +41,8 @@ export function openSqlite(file) {
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
+  // A statement over many rows keeps an undo journal, which would otherwise be a temporary file.
+  connection.pragma("temp_store = MEMORY");
 
   const db = new Kysely({
     dialect: new TransactionalDialect({ database: reusingStatements(connection) }),

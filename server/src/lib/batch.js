@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import DataLoader from "dataloader";
 
 /**
@@ -14,26 +16,30 @@ export async function isolatingFailures(items, runBatch) {
   }
 }
 
-// A run that waits for a lock must not hold up the calls of other users for long.
+// With a few runs going, this process and the database work side by side. More only make each smaller.
+const RUNS_AT_ONCE = 2;
+// Runs that wait for a lock must not hold up the calls of other users for long.
 const LONGEST_GATHERING = 25;
 
 /**
- * Turns a function of many items into a function of one. Calls that arrive together, or while the
- * last run is still going, share a run: the busier the server, the less each call costs.
+ * Turns a function of many items into a function of one. Calls that arrive together, or while other
+ * runs are still going, share a run: the busier the server, the less each call costs.
  */
 export function batched(runBatch) {
-  let lastRun = Promise.resolve();
-  function afterLastRun(dispatch) {
-    const gathered = new Promise((resolve) => {
-      const timer = setTimeout(resolve, LONGEST_GATHERING);
-      lastRun.then(() => resolve(clearTimeout(timer)));
-    });
-    gathered.then(() => setImmediate(dispatch));
+  const running = new Set();
+  function run(items) {
+    const results = isolatingFailures(items, runBatch).finally(() => running.delete(results));
+    running.add(results);
+    return results;
   }
-  const loader = new DataLoader((items) => (lastRun = isolatingFailures(items, runBatch)), {
+  async function whenThereIsRoom(dispatch) {
+    if (running.size >= RUNS_AT_ONCE) await Promise.race([...running, sleep(LONGEST_GATHERING)]);
+    setImmediate(dispatch);
+  }
+  const loader = new DataLoader(run, {
     cache: false,
     maxBatchSize: 100,
-    batchScheduleFn: afterLastRun,
+    batchScheduleFn: whenThereIsRoom,
   });
   return (item) => loader.load(item);
 }
