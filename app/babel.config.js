@@ -1,7 +1,16 @@
+// A module runs when one of its exports is first used, so that the start, and a check-in from a
+// notification, pay only for what they need. One that must run sooner is imported bare.
+const LAZY = { disableImportExportTransform: false, lazyImports: (name) => name !== "expo" };
+
+const isOwnSource = (file = "") =>
+  /[\\/](app|rules)[\\/]src[\\/]/.test(file) && !/node_modules|\.test\.js$/.test(file);
+
 module.exports = (api) => {
   api.cache(true);
   return {
-    presets: ["babel-preset-expo"],
+    // On phones, libraries keep the order of loading that their makers test.
+    presets: [["babel-preset-expo", { web: LAZY }]],
+    overrides: [{ test: isOwnSource, presets: [["babel-preset-expo", LAZY]] }],
     // An absolute alias would end up in Metro's cache and break the next checkout that shares it.
     plugins: [["module-resolver", { cwd: __dirname, alias: { "~": "./src" } }]],
     env: { production: { plugins: ["react-native-paper/babel"] } },

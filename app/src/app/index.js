@@ -1,12 +1,18 @@
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 
+// `useTranslation` finds the languages only once this has run.
+import "~/i18n";
+
 import { keepFresh } from "~/app/keepFresh";
-import { onFirstScreen } from "~/app/platform";
+import { onFirstScreen, onLaunch } from "~/app/platform";
 import Layout from "~/layout";
 import { logUnexpected } from "~/lib/logger";
 import { openAccount } from "~/stores/account";
+import { ThemeProvider } from "~/theme";
 import { FONT_FILES } from "~/theme/fonts";
+
+onLaunch();
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -21,5 +27,5 @@ export default function App() {
     if (ready) onFirstScreen().catch((error) => logUnexpected(error, "first screen"));
   }, [ready]);
 
-  return ready ? <Layout /> : null;
+  return <ThemeProvider>{ready && <Layout />}</ThemeProvider>;
 }

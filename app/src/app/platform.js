@@ -2,7 +2,9 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 
 import { removeSharedCopies } from "~/lib/saveFile";
 
-preventAutoHideAsync();
+export function onLaunch() {
+  preventAutoHideAsync();
+}
 
 export async function onFirstScreen() {
   hide();

@@ -22,25 +22,28 @@ const Stack = createStackNavigator();
 
 const OWN_HEADER = { title: "common.appName", headerShown: false };
 
-/** A screen is `{ name, component, title }`, with `title` a locale key, and any other stack options. */
+/**
+ * A screen is `{ name, getComponent, title }`, with `title` a locale key, and any other stack
+ * options. Behind `getComponent`, its code is not loaded until it is opened.
+ */
 const SCREENS = {
-  starting: [{ name: "Starting", component: Starting, title: "common.appName" }],
+  starting: [{ name: "Starting", getComponent: () => Starting, title: "common.appName" }],
   signedOut: [
     {
       name: "Welcome",
-      component: Welcome,
+      getComponent: () => Welcome,
       title: "common.appName",
       headerRight: () => <LanguageButton />,
     },
-    { name: "Code", component: Code, title: "setup.code.title" },
+    { name: "Code", getComponent: () => Code, title: "setup.code.title" },
   ],
-  setup: [{ name: "Setup", component: Setup, ...OWN_HEADER }],
+  setup: [{ name: "Setup", getComponent: () => Setup, ...OWN_HEADER }],
   ready: [
-    { name: "Tabs", component: Tabs, ...OWN_HEADER },
-    { name: "Contacts", component: Contacts, title: "contacts.title" },
-    { name: "NewContact", component: Contact, title: "contacts.add" },
-    { name: "Contact", component: Contact, title: "contacts.edit" },
-    { name: "AlertHistory", component: AlertHistory, title: "contacts.history.title" },
+    { name: "Tabs", getComponent: () => Tabs, ...OWN_HEADER },
+    { name: "Contacts", getComponent: () => Contacts, title: "contacts.title" },
+    { name: "NewContact", getComponent: () => Contact, title: "contacts.add" },
+    { name: "Contact", getComponent: () => Contact, title: "contacts.edit" },
+    { name: "AlertHistory", getComponent: () => AlertHistory, title: "contacts.history.title" },
     ...settingsScreens,
     ...medicalScreens,
     ...memoScreens,
@@ -69,11 +72,12 @@ export default function RootStack({ stage }) {
         ...(still && { animation: "none" }),
       }}
     >
-      {SCREENS[stage].map(({ name, component, title, ...options }) => (
+      {SCREENS[stage].map(({ name, component, getComponent, title, ...options }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component}
+          getComponent={getComponent}
           options={{ title: t(title), ...options }}
         />
       ))}

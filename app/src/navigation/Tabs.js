@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Header from "~/components/Header";
 import Icon from "~/components/Icon";
+import Tappable from "~/components/Tappable";
 import Text from "~/components/Text";
 import CrashGuard from "~/layout/CrashGuard";
 import Calendar from "~/scenes/Calendar";
+import TodayButton from "~/scenes/Calendar/TodayButton";
 import Home from "~/scenes/Home";
 import ContactsButton from "~/scenes/Home/ContactsButton";
 import Info from "~/scenes/Info";
@@ -16,21 +18,49 @@ import Settings from "~/scenes/Settings";
 const Tab = createBottomTabNavigator();
 
 const TABS = [
-  { id: "home", name: "Home", component: Home, icon: "home" },
-  { id: "calendar", name: "Calendar", component: Calendar, icon: "calendar-check" },
-  { id: "info", name: "Info", component: Info, icon: "clipboard-text" },
-  { id: "settings", name: "Settings", component: Settings, icon: "cog" },
+  {
+    id: "home",
+    name: "Home",
+    getComponent: () => Home,
+    icon: "home",
+    headerRight: () => <ContactsButton />,
+  },
+  {
+    id: "calendar",
+    name: "Calendar",
+    getComponent: () => Calendar,
+    icon: "calendar-check",
+    headerRight: () => <TodayButton />,
+  },
+  { id: "info", name: "Info", getComponent: () => Info, icon: "clipboard-text" },
+  { id: "settings", name: "Settings", getComponent: () => Settings, icon: "cog" },
 ];
 
 // Four labels share the screen's width, so they can grow only this far.
 const LABEL_SCALE = 1.2;
 
-function optionsOf({ id, icon }, t) {
+// The library's own shows no press outside Android, and a tab's first opening takes a moment.
+const tabBarButton = ({ role, onPress, style, testID, children, ...props }) => (
+  <Tappable
+    role={role}
+    label={props["aria-label"]}
+    aria-selected={props["aria-selected"]}
+    accessibilityShowsLargeContentViewer={props.accessibilityShowsLargeContentViewer}
+    accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+    onPress={onPress}
+    style={style}
+    testID={testID}
+  >
+    {children}
+  </Tappable>
+);
+
+function optionsOf({ id, icon, headerRight }, t) {
   const label = t(`common.tabs.${id}`);
   const toneOf = (focused) => (focused ? "primary" : "muted");
   return {
     title: id === "home" ? t("common.appName") : label,
-    headerRight: id === "home" ? () => <ContactsButton /> : undefined,
+    headerRight,
     tabBarButtonTestID: `tab-${id}`,
     tabBarAccessibilityLabel: label,
     tabBarIcon: ({ focused }) => (
@@ -54,6 +84,7 @@ export default function Tabs() {
       screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
       screenOptions={{
         header: ({ options }) => <Header title={options.title} right={options.headerRight?.()} />,
+        tabBarButton,
         tabBarLabelPosition: "below-icon",
         tabBarStyle: { height },
       }}
@@ -62,7 +93,7 @@ export default function Tabs() {
         <Tab.Screen
           key={tab.id}
           name={tab.name}
-          component={tab.component}
+          getComponent={tab.getComponent}
           options={optionsOf(tab, t)}
         />
       ))}

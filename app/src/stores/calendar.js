@@ -85,8 +85,6 @@ export const showMonth = (month) => useCalendar.setState({ month, year: null });
 
 export const showYear = (year) => useCalendar.setState({ year });
 
-export { asCheckIns };
-
 /** Everything since the first day. It works offline, once this device has had all of it. */
 export async function readWholeRecord() {
   const { db } = currentAccount();

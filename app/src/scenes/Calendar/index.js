@@ -1,33 +1,16 @@
-import { useDeferredValue, useEffect } from "react";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import ErrorBanner from "~/components/ErrorBanner";
-import Icon from "~/components/Icon";
 import Screen from "~/components/Screen";
-import Tappable from "~/components/Tappable";
-import Text from "~/components/Text";
 import useAction from "~/hooks/useAction";
 import Achievements from "~/scenes/Calendar/Achievements";
 import { exportHistory } from "~/scenes/Calendar/exportHistory";
 import MonthCard from "~/scenes/Calendar/MonthCard";
 import Totals from "~/scenes/Calendar/Totals";
-import { showMonth, useCalendar } from "~/stores/calendar";
-import { SPACE, TARGET } from "~/theme";
-
-function TodayButton() {
-  const { t } = useTranslation();
-  return (
-    <Tappable onPress={() => showMonth(null)} style={styles.today} testID="calendar-today">
-      <Icon name="calendar-today" size={22} tone="onHeader" />
-      <Text variant="label" tone="onHeader" maxFontSizeMultiplier={1.4}>
-        {t("calendar.today")}
-      </Text>
-    </Tappable>
-  );
-}
+import { useCalendar } from "~/stores/calendar";
 
 function SyncNotice() {
   const { t } = useTranslation();
@@ -61,8 +44,7 @@ function Export() {
   );
 }
 
-export default function Calendar({ navigation }) {
-  useEffect(() => navigation.setOptions({ headerRight: () => <TodayButton /> }), [navigation]);
+export default function Calendar() {
   // The month is drawn first, and what lies below it a moment later.
   const showsRest = useDeferredValue(true, false);
   return (
@@ -75,13 +57,3 @@ export default function Calendar({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  today: {
-    minHeight: TARGET,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-  },
-});

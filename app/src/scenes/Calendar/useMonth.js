@@ -5,8 +5,8 @@ import { localDate } from "@living-alone/rules/time";
 import { useEffect } from "react";
 
 import useNow from "~/hooks/useNow";
-import { asCheckIns, rereadCalendar, syncCalendar, useCalendar } from "~/stores/calendar";
-import { useTaps } from "~/stores/taps";
+import { rereadCalendar, syncCalendar, useCalendar } from "~/stores/calendar";
+import { asCheckIns, useTaps } from "~/stores/taps";
 import { currentTimeZone } from "~/stores/user";
 
 const UNREAD = { checkIns: [], firstDate: null, history: { pauses: [], alerts: [] } };
