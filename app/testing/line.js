@@ -30,6 +30,8 @@ export async function openLine(server) {
       incoming.socket.destroy();
     }
   });
+  // Loading a screen can block this process for seconds, and a request would then meet a closing socket.
+  proxy.keepAliveTimeout = 0;
   proxy.on("connection", (socket) => sockets.add(socket));
   proxy.on("upgrade", ({ url, headers }, socket) => {
     if (!phone.connected) return socket.destroy();

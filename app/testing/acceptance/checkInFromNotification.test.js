@@ -9,6 +9,8 @@ import { setUpWorld } from "../world";
 
 import { SECRET_KEYS } from "~/storage/keys";
 
+// Before the world's own clean-up, which knows nothing of the modules that were loaded afresh.
+afterEach(kill);
 const world = setUpWorld();
 let running = null;
 
@@ -27,8 +29,6 @@ async function kill() {
   Object.assign(system(), { lastResponse: null, handler: null });
   phone.tasks = {};
 }
-
-afterEach(kill);
 
 test("“I'm safe” on a reminder checks in with the app closed, and only once", async () => {
   const user = await world.signUp({ me: { windowHours: 6 } });
