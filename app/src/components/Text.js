@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 
-import { colorOf, TYPE, useTheme } from "~/theme";
+import { TYPE, useInk } from "~/theme";
 
 // Text that is large already grows less, as the systems' own does, so that a title leaves room for
 // what it is about.
@@ -11,15 +11,18 @@ const MAX_SCALE = { display: 1.5, title: 1.6 };
  * caution or danger, or another colour of the theme.
  */
 export default function Text({ variant = "body", tone = "text", center, style, ...props }) {
-  const color = colorOf(useTheme(), tone);
+  const ink = useInk();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
-      style={[styles.text, TYPE[variant], { color }, center && { textAlign: "center" }, style]}
+      style={[styles.text, TYPE[variant], ink[tone], center && styles.center, style]}
       {...props}
     />
   );
 }
 
-// Without it a browser lets a long word push the rest of its row off the screen.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
+const styles = StyleSheet.create({
+  // Without it a browser lets a long word push the rest of its row off the screen.
+  text: { minWidth: 0 },
+  center: { textAlign: "center" },
+});

@@ -72,11 +72,10 @@ export default function RootStack({ stage }) {
         ...(still && { animation: "none" }),
       }}
     >
-      {SCREENS[stage].map(({ name, component, getComponent, title, ...options }) => (
+      {SCREENS[stage].map(({ name, getComponent, title, ...options }) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component}
           getComponent={getComponent}
           options={{ title: t(title), ...options }}
         />

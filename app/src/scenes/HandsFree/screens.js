@@ -2,6 +2,6 @@ import NfcGuide from "~/scenes/HandsFree/NfcGuide";
 import VoiceGuide from "~/scenes/HandsFree/VoiceGuide";
 
 export default [
-  { name: "VoiceGuide", component: VoiceGuide, title: "handsFree.voice.title" },
-  { name: "NfcGuide", component: NfcGuide, title: "handsFree.nfc.title" },
+  { name: "VoiceGuide", getComponent: () => VoiceGuide, title: "handsFree.voice.title" },
+  { name: "NfcGuide", getComponent: () => NfcGuide, title: "handsFree.nfc.title" },
 ];

@@ -6,10 +6,10 @@ import Preview from "~/scenes/Medical/Preview";
 import Releases from "~/scenes/Medical/Releases";
 
 export default [
-  { name: "MedicalList", component: List, title: "medical.title" },
-  { name: "MedicalEntry", component: Entry, title: "medical.title" },
-  { name: "MedicalFields", component: Fields, title: "medical.title" },
-  { name: "MedicalMore", component: More, title: "medical.more.title" },
-  { name: "MedicalPreview", component: Preview, title: "medical.preview.title" },
-  { name: "MedicalReleases", component: Releases, title: "medical.releases.title" },
+  { name: "MedicalList", getComponent: () => List, title: "medical.title" },
+  { name: "MedicalEntry", getComponent: () => Entry, title: "medical.title" },
+  { name: "MedicalFields", getComponent: () => Fields, title: "medical.title" },
+  { name: "MedicalMore", getComponent: () => More, title: "medical.more.title" },
+  { name: "MedicalPreview", getComponent: () => Preview, title: "medical.preview.title" },
+  { name: "MedicalReleases", getComponent: () => Releases, title: "medical.releases.title" },
 ];

@@ -4,9 +4,9 @@ import List from "~/scenes/Memos/List";
 import Restore from "~/scenes/Memos/Restore";
 
 export default [
-  { name: "Memos", component: List, title: "memos.title" },
-  { name: "NewMemo", component: Editor, title: "memos.write" },
-  { name: "Memo", component: Editor, title: "memos.editor.title" },
-  { name: "MemoBackup", component: Backup, title: "memos.backup.title" },
-  { name: "MemoRestore", component: Restore, title: "memos.restore.title" },
+  { name: "Memos", getComponent: () => List, title: "memos.title" },
+  { name: "NewMemo", getComponent: () => Editor, title: "memos.write" },
+  { name: "Memo", getComponent: () => Editor, title: "memos.editor.title" },
+  { name: "MemoBackup", getComponent: () => Backup, title: "memos.backup.title" },
+  { name: "MemoRestore", getComponent: () => Restore, title: "memos.restore.title" },
 ];

@@ -7,11 +7,11 @@ import SignOut from "~/scenes/Settings/SignOut";
 import Window from "~/scenes/Settings/Window";
 
 export default [
-  { name: "Window", component: Window, title: "settings.window.title" },
-  { name: "QuietHours", component: QuietHours, title: "settings.quiet.title" },
-  { name: "Pause", component: Pause, title: "settings.pause.title" },
-  { name: "Profile", component: Profile, title: "settings.profile.title" },
-  { name: "Language", component: Language, title: "settings.language.title" },
-  { name: "SignOut", component: SignOut, title: "settings.signOut.title" },
-  { name: "DeleteAccount", component: DeleteAccount, title: "settings.delete.title" },
+  { name: "Window", getComponent: () => Window, title: "settings.window.title" },
+  { name: "QuietHours", getComponent: () => QuietHours, title: "settings.quiet.title" },
+  { name: "Pause", getComponent: () => Pause, title: "settings.pause.title" },
+  { name: "Profile", getComponent: () => Profile, title: "settings.profile.title" },
+  { name: "Language", getComponent: () => Language, title: "settings.language.title" },
+  { name: "SignOut", getComponent: () => SignOut, title: "settings.signOut.title" },
+  { name: "DeleteAccount", getComponent: () => DeleteAccount, title: "settings.delete.title" },
 ];
