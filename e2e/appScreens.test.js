@@ -38,11 +38,11 @@ async function inspect(page, testId, label = testId) {
   assert.deepEqual(await overflowing(page), [], label);
 }
 
-/** Opens a screen or a dialog, inspects it once `shown` is there, and leaves it. */
-async function visit(page, opener, shown = "header-back", closer = "header-back") {
+/** Opens a screen, inspects it once `shown` is there, and leaves it. */
+async function visit(page, opener, shown = "header-back") {
   await press(page, opener);
   await inspect(page, shown, opener);
-  await press(page, closer);
+  await press(page, "header-back");
 }
 
 const isWhollyInView = (page, testId) =>
@@ -99,15 +99,25 @@ async function tourAlert(phone) {
   await passHours(phone, 12);
   await inspect(page, "instant-reminder");
   await gone(page, "instant-check-in");
+  await page.getByTestId("trial-notice").scrollIntoViewIfNeeded();
   await passHours(phone, 36);
   await inspect(page, "home-alert");
+  assert.ok(await isWhollyInView(page, "home-state"), "a new state is out of sight");
   const { height } = await page.getByTestId("home-check-in").boundingBox();
   assert.ok(height > 100 && (await isWhollyInView(page, "home-check-in")));
 
   await press(page, "home-contacts");
   await inspect(page, "contacts-row");
-  await visit(page, "contacts-test", "dialog", "dialog-cancel");
-  await visit(page, "contacts-row", "contact-delete");
+
+  await press(page, "contacts-row");
+  await inspect(page, "contact-screen");
+  await press(page, "contact-delete");
+  await inspect(page, "dialog");
+  await page.setViewportSize({ width: 320, height: 280 });
+  assert.ok(await isWhollyInView(page, "dialog-cancel"), "a long question hides its answers");
+  await page.setViewportSize(SMALL_PHONE);
+  await press(page, "dialog-cancel");
+  await press(page, "header-back");
   await press(page, "header-back");
   await press(page, "tab-info");
   await visit(page, "medical-open-releases", "medical-release");

@@ -49,8 +49,11 @@ test("memos are drafted, searched and backed up, and come back on a new phone", 
 
   await press(page, "memos-backup");
   const code = await page.getByTestId("backup-code").innerText();
-  await press(page, "backup-written");
-  const [download] = await Promise.all([page.waitForEvent("download"), press(page, "backup-save")]);
+  await press(page, "backup-save");
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    press(page, "dialog-confirm"),
+  ]);
   const file = await buffer(await download.createReadStream());
   await see(page, "backup-made", "2 memos");
   await assertAccessible(page, "the backup screen");

@@ -14,6 +14,7 @@ export default function Badge({ tone = "info", icon, label, large, style, testID
       <Text
         variant={large ? "heading" : "caption"}
         tone={tone}
+        maxFontSizeMultiplier={large ? 1.6 : 2}
         style={styles.label}
         testID={testID}
       >

@@ -4,8 +4,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Heading from "~/components/Heading";
 import { RADIUS, SPACE, themedStyles } from "~/theme";
 
-/** Shown while it is mounted. Escape and Android's back button call `onClose`. */
-export default function Dialog({ title, onClose, children, testID }) {
+/**
+ * Shown while it is mounted. `actions` are its buttons, which stay in view while the rest scrolls.
+ * Escape and Android's back button call `onClose`.
+ */
+export default function Dialog({ title, onClose, actions, children, testID }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -13,10 +16,13 @@ export default function Dialog({ title, onClose, children, testID }) {
       <View
         style={[styles.backdrop, { paddingTop: top + SPACE.xl, paddingBottom: bottom + SPACE.xl }]}
       >
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content} testID={testID}>
-          <Heading variant="title">{title}</Heading>
-          {children}
-        </ScrollView>
+        <View style={styles.dialog} testID={testID}>
+          <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.content}>
+            <Heading variant="title">{title}</Heading>
+            {children}
+          </ScrollView>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
       </View>
     </Modal>
   );
@@ -32,11 +38,14 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.backdrop,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: "hidden",
     width: "100%",
     maxWidth: 440,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.surface,
   },
-  content: { padding: SPACE.xl, gap: SPACE.md },
+  words: { flexGrow: 0, outlineOffset: -SPACE.sm },
+  actions: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.sm },
+  content: { padding: SPACE.xl, paddingBottom: SPACE.lg, gap: SPACE.md },
 }));

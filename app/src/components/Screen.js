@@ -9,13 +9,14 @@ import { COLUMN, SPACE, themedStyles } from "~/theme";
 /**
  * The page under a header. Children scroll, evenly spaced; `footer` holds the main action, above the
  * keyboard and the home bar. With `scroll={false}` the child brings its own list, and its padding.
+ * When `news` changes, the page goes back to its top, where the news is.
  */
-export default function Screen({ children, footer, scroll = true, testID }) {
+export default function Screen({ children, footer, scroll = true, news, testID }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const page = useRef(null);
-  const [scrollArea, overflows] = useScrollArea();
+  const [scrollArea, overflows] = useScrollArea(news);
   // KeyboardAvoidingView takes itself to be at the top of the window, and the header's height varies.
   const [top, setTop] = useState(0);
 

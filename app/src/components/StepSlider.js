@@ -51,7 +51,7 @@ export default function StepSlider({ value, min, max, onChange, labels, valueTex
         aria-valuetext={valueText}
         tabIndex={0}
         onKeyDown={onKeyDown}
-        style={[styles.slider, { outlineColor: colors.primary }]}
+        style={styles.slider}
         testID={`${testID}-slider`}
       />
       <IconButton

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform, TextInput } from "react-native";
 
 import { TARGET } from "~/theme";
@@ -7,10 +7,14 @@ import { TARGET } from "~/theme";
  * Gives a ScrollView's props, and whether its content `overflows`. When the keyboard shortens it,
  * the field being typed in is brought back into view: Android and browsers do that by themselves.
  */
-export default function useScrollArea() {
+export default function useScrollArea(news) {
   const ref = useRef(null);
   const measured = useRef({ area: 0, content: 0, offset: 0 });
   const [overflows, setOverflows] = useState(false);
+
+  useEffect(() => {
+    if (measured.current.offset > 0) ref.current?.scrollTo({ y: 0, animated: false });
+  }, [news]);
 
   function note(change) {
     const { area, content } = Object.assign(measured.current, change);

@@ -43,10 +43,8 @@ function Toast({ toast }) {
 
 function Question({ title, message, choices, cancelLabel, answer }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Dialog title={title} onClose={() => answer(null)} testID="dialog">
-      {Boolean(message) && <Text style={styles.explanation}>{message}</Text>}
+  const actions = (
+    <>
       {choices.map(({ value, label, kind }, index) => (
         <Button
           key={value}
@@ -62,6 +60,11 @@ function Question({ title, message, choices, cancelLabel, answer }) {
         onPress={() => answer(null)}
         testID="dialog-cancel"
       />
+    </>
+  );
+  return (
+    <Dialog title={title} onClose={() => answer(null)} actions={actions} testID="dialog">
+      {Boolean(message) && <Text>{message}</Text>}
     </Dialog>
   );
 }
@@ -96,5 +99,4 @@ const useStyles = themedStyles(() => ({
     borderRadius: RADIUS.md,
   },
   message: { flex: 1 },
-  explanation: { marginBottom: SPACE.sm },
 }));

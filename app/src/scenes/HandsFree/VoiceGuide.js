@@ -25,9 +25,8 @@ export default function VoiceGuide() {
       testID="voice-make"
     />
   );
-  // A new key starts the page again, so that it is in view however far the user had scrolled.
   return (
-    <Screen key={issued?.id} testID="voice-screen" footer={footer}>
+    <Screen news={issued?.id} testID="voice-screen" footer={footer}>
       {live ? <VoiceRequest {...issued} /> : <Text>{t("handsFree.voice.intro")}</Text>}
       <TokenList source="shortcut" />
       {Platform.OS !== "android" && <Steps textKey="handsFree.voice.siri" icon="apple" />}

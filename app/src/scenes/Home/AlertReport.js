@@ -6,7 +6,7 @@ import Banner from "~/components/Banner";
 import { formatList, formatWhen } from "~/i18n/format";
 
 /** Who has been told, and who is handling it. `alert` is null until the server has been heard. */
-export default function AlertReport({ alert }) {
+export default function AlertReport({ alert, tapWaits }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contacts = alert?.contacts ?? [];
@@ -29,7 +29,7 @@ export default function AlertReport({ alert }) {
     <Banner
       tone="danger"
       icon="email-alert-outline"
-      title={t("home.alert.title")}
+      title={!tapWaits && t("home.alert.title")}
       message={lines.join("\n")}
       action={{
         label: t("contacts.history.title"),

@@ -13,15 +13,17 @@ import Energy from "~/scenes/Home/Energy";
 import LostKeyBanner from "~/scenes/Home/LostKeyBanner";
 import Status from "~/scenes/Home/Status";
 import SyncBanners from "~/scenes/Home/SyncBanners";
+import { useTaps } from "~/stores/taps";
 
 export default function Home() {
   const { me, now, watch, due } = useWatch();
+  const tapWaits = useTaps(({ unsent }) => unsent.length > 0);
   return (
-    <Screen testID="home-screen" footer={<CheckInButton />}>
+    <Screen testID="home-screen" news={`${watch.state} ${tapWaits}`} footer={<CheckInButton />}>
       <SyncBanners watch={watch} due={due} />
       <ReminderBanner />
       <Status watch={watch} due={due} now={now} />
-      {isAlert(watch.state) && <AlertReport alert={me.alert} />}
+      {isAlert(watch.state) && <AlertReport alert={me.alert} tapWaits={tapWaits} />}
       <Coverage />
       <PermissionBanner />
       <LostKeyBanner />

@@ -10,7 +10,6 @@ import ErrorBanner from "~/components/ErrorBanner";
 import Loading from "~/components/Loading";
 import Screen from "~/components/Screen";
 import SubmitButton from "~/components/SubmitButton";
-import SwitchRow from "~/components/SwitchRow";
 import Text from "~/components/Text";
 import useAction from "~/hooks/useAction";
 import { describeError } from "~/i18n/errors";
@@ -21,13 +20,15 @@ import { saveFile } from "~/lib/saveFile";
 import { confirm } from "~/stores/feedback";
 import { makeBackup, recoveryCode } from "~/stores/memoBackup";
 
+const spaced = (code) => groupsOf(code).join(" ");
+
 function CodeCard({ code }) {
   const { t } = useTranslation();
   return (
     <Card>
       <Text variant="label">{t("memos.code")}</Text>
       <Text variant="title" center selectable style={styles.code} testID="backup-code">
-        {groupsOf(code).join(" ")}
+        {spaced(code)}
       </Text>
       <Text tone="muted">{t("memos.backup.keepCode")}</Text>
     </Card>
@@ -36,10 +37,21 @@ function CodeCard({ code }) {
 
 function Steps({ code, used, onRenewed }) {
   const { t } = useTranslation();
-  const [written, setWritten] = useState(used);
+
   const [made, setMade] = useState(null);
 
+  const isWrittenDown = async () =>
+    used ||
+    made ||
+    confirm({
+      title: t("memos.backup.writtenQuestion"),
+      message: `${spaced(code)}\n\n${t("memos.backup.keepCode")}`,
+      confirmLabel: t("memos.backup.written"),
+      cancelLabel: t("memos.backup.notYet"),
+    });
+
   const saving = useAction(async () => {
+    if (!(await isWrittenDown())) return;
     const name = `memo-backup-${momentAt(now()).format("YYYY-MM-DD")}.txt`;
     const keep = (text) => saveFile({ name, mimeType: "text/plain", text });
     setMade({ name, ...(await makeBackup({ code, note: t("memos.backup.note"), keep })) });
@@ -58,13 +70,12 @@ function Steps({ code, used, onRenewed }) {
       form={saving}
       icon="content-save-outline"
       label={t("memos.backup.save")}
-      disabled={!written}
+
       testID="backup-save"
     />
   );
-  // The page starts again once the file is made, so that the news is in view.
   return (
-    <Screen key={Boolean(made)} testID="backup-screen" footer={footer}>
+    <Screen news={made} testID="backup-screen" footer={footer}>
       {made && (
         <Banner
           tone={made.unreadable > 0 ? "caution" : "safe"}
@@ -76,18 +87,7 @@ function Steps({ code, used, onRenewed }) {
       )}
       <Text>{t("memos.backup.explanation")}</Text>
       <CodeCard code={code} />
-      {used ? (
-        <Button kind="quiet" label={t("memos.backup.renew.action")} onPress={renew.run} />
-      ) : (
-        <Card rows>
-          <SwitchRow
-            title={t("memos.backup.written")}
-            value={written}
-            onChange={setWritten}
-            testID="backup-written"
-          />
-        </Card>
-      )}
+      {used && <Button kind="quiet" label={t("memos.backup.renew.action")} onPress={renew.run} />}
       <ErrorBanner message={renew.error} />
     </Screen>
   );

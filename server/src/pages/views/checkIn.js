@@ -9,7 +9,7 @@ const ask = (words, title, ...sentences) => ({
   body: card(
     null,
     html`<h1>${title}</h1>`,
-    form(actionButton("checkin", words.checkIn.button, "safe huge")),
+    form(actionButton("checkin", words.checkIn.button, "info huge")),
     paragraphs(...sentences),
   ),
 });
