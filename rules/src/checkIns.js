@@ -1,6 +1,6 @@
 import { HOUR, localDate, SECOND } from "./time.js";
 
-export const MAX_TAP_AGE = 6 * HOUR;
+const MAX_TAP_AGE = 6 * HOUR;
 export const MERGE_WITHIN = 60 * SECOND;
 
 export const isStaleTap = (tappedAt, now) => now - tappedAt > MAX_TAP_AGE;

@@ -4,7 +4,7 @@
  */
 import { DAY, daysBetween, fromIso } from "./time.js";
 
-export const ENERGY_PER_DAY = 10;
+const ENERGY_PER_DAY = 10;
 export const STREAK_GOALS = { streak3: 3, streak7: 7, streak30: 30, streak100: 100 };
 export const ACHIEVEMENT_CODES = [...Object.keys(STREAK_GOALS), "firstNfc"];
 
