@@ -6,11 +6,12 @@ const isOwnSource = (file = "") =>
   /[\\/](app|rules)[\\/]src[\\/]/.test(file) && !/node_modules|\.test\.js$/.test(file);
 
 module.exports = (api) => {
-  api.cache(true);
+  // Jest compiles a module as it loads, which on a cold cache would use up a test's time.
+  const underJest = api.env("test");
   return {
     // On phones, libraries keep the order of loading that their makers test.
     presets: [["babel-preset-expo", { web: LAZY }]],
-    overrides: [{ test: isOwnSource, presets: [["babel-preset-expo", LAZY]] }],
+    overrides: underJest ? [] : [{ test: isOwnSource, presets: [["babel-preset-expo", LAZY]] }],
     // An absolute alias would end up in Metro's cache and break the next checkout that shares it.
     plugins: [["module-resolver", { cwd: __dirname, alias: { "~": "./src" } }]],
     env: { production: { plugins: ["react-native-paper/babel"] } },
