@@ -66,7 +66,8 @@ export function useBackInNavigators(container) {
     window.addEventListener("popstate", onMove);
     return () => window.removeEventListener("popstate", onMove);
   }, [container]);
-  return followApp;
+  // In a task of its own: adding an entry is slow enough to hold up the new screen.
+  return () => setTimeout(followApp);
 }
 
 export function useBackInSteps(step, stepBack) {
