@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { phone } from "../../testing/phone";
 
 import DateTimeField from "~/components/DateTimeField";
+import "~/i18n";
 
 test("an open picker is left alone when its screen renders again", () => {
   const field = (onChange) => (

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform } from "react-native";
 
 import Header from "~/components/Header";
 import { announce } from "~/lib/announce";
+import { useBackInSteps } from "~/navigation/systemBack";
 import ContactStep from "~/scenes/Setup/ContactStep";
 import ReminderStep from "~/scenes/Setup/ReminderStep";
 import WindowStep from "~/scenes/Setup/WindowStep";
@@ -21,15 +21,8 @@ function firstOpenStep() {
 export default function Setup() {
   const { t } = useTranslation();
   const [step, setStep] = useState(firstOpenStep);
-
-  useEffect(() => {
-    if (Platform.OS !== "android" || step === 0) return;
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStep(step - 1);
-      return true;
-    });
-    return () => listener.remove();
-  }, [step]);
+  const stepBack = () => setStep(step - 1);
+  useBackInSteps(step, stepBack);
 
   // The steps share a screen, so nothing else tells a screen reader that the next has come.
   const title = t("setup.step", { step: step + 1, steps: STEPS.length });
@@ -40,7 +33,7 @@ export default function Setup() {
   const Step = STEPS[step];
   return (
     <>
-      <Header title={title} onBack={step > 0 ? () => setStep(step - 1) : undefined} />
+      <Header title={title} onBack={step > 0 ? stepBack : undefined} />
       <Step onDone={() => setStep(step + 1)} />
     </>
   );
