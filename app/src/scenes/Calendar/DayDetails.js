@@ -58,7 +58,19 @@ export default function DayDetails({ day, onClose }) {
   const { date, state, count, paused, alert, timeline } = day;
   const badges = [paused && "paused", alert].filter(Boolean);
   return (
-    <Dialog title={formatPeriod(date, "fullDay")} onClose={onClose} testID="calendar-details">
+    <Dialog
+      title={formatPeriod(date, "fullDay")}
+      onClose={onClose}
+      actions={
+        <Button
+          kind="secondary"
+          label={t("calendar.day.close")}
+          onPress={onClose}
+          testID="calendar-details-close"
+        />
+      }
+      testID="calendar-details"
+    >
       {badges.length > 0 && (
         <View style={styles.badges}>
           {badges.map((mark) => (
@@ -75,13 +87,6 @@ export default function DayDetails({ day, onClose }) {
       {timeline.map((entry, index) => (
         <Entry key={index} entry={entry} />
       ))}
-      <Button
-        kind="secondary"
-        label={t("calendar.day.close")}
-        onPress={onClose}
-        style={styles.close}
-        testID="calendar-details-close"
-      />
     </Dialog>
   );
 }
@@ -90,5 +95,4 @@ const styles = StyleSheet.create({
   badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   entry: { flexDirection: "row", gap: SPACE.md, paddingTop: SPACE.xs },
   words: { flex: 1 },
-  close: { marginTop: SPACE.sm },
 });
