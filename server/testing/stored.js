@@ -36,8 +36,7 @@ export async function lastingStorage(t, secret = "5e".repeat(32)) {
 /** What a thief would get of a server on `lastingStorage`: its SQLite files, or a pg_dump. */
 export function storedBytes({ services: { settings, database } }) {
   if (database.shared) {
-    const dump = ["--schema", database.schema, settings.databaseUrl.split("?")[0]];
-    return execFileSync(path.join(findPostgresBinDir(), "pg_dump"), dump);
+    return execFileSync(path.join(findPostgresBinDir(), "pg_dump"), [settings.databaseUrl]);
   }
   const files = fs.readdirSync(settings.dataDir).filter((name) => name.includes("sqlite"));
   return Buffer.concat(files.map((name) => fs.readFileSync(path.join(settings.dataDir, name))));

@@ -15,15 +15,18 @@ import { clientFor } from "./remote.js";
 
 export const START = Date.parse("2030-03-05T08:00:00Z");
 
-/** A DATABASE_URL of its own on the PostgreSQL at `adminUrl`. It is a schema, which is quick to make. */
+/**
+ * A DATABASE_URL of its own on the PostgreSQL at `adminUrl`. A schema would not do: the migrator reads
+ * them all, and trips over one that another test is changing.
+ */
 export async function emptyPostgres(adminUrl = process.env.TEST_DATABASE_URL) {
-  const schema = `test_${randomUUID().replaceAll("-", "")}`;
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
   const admin = new pg.Client(adminUrl);
   await admin.connect();
-  await admin.query(`create schema ${schema}`);
+  await admin.query(`create database ${name}`);
   await admin.end();
   const url = new URL(adminUrl);
-  url.searchParams.set("options", `-c search_path=${schema}`);
+  url.pathname = name;
   return url.href;
 }
 
