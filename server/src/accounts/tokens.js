@@ -39,15 +39,17 @@ export const findHandsFreeToken = ({ db, keys }, token) =>
   db.selectFrom("tokens").selectAll().where("hash", "=", keys.hash(token)).executeTakeFirst();
 
 export function createTokenReader(services) {
-  const { db, keys, clock } = services;
+  const { db, database, keys, clock } = services;
   // Expiry is judged below, by the server's own clock.
   const verify = createVerifier({
     key: keys.signingKey,
     algorithms: ["HS256"],
     ignoreExpiration: true,
   });
+  const findSessions =
+    database.plainTaps?.findSessions ?? ((ids) => selectRows(db, "tokens", "id", ids));
   const findSession = batched(async (ids) => {
-    const sessions = indexBy(await selectRows(db, "tokens", "id", ids), "id");
+    const sessions = indexBy(await findSessions(ids), "id");
     return ids.map((id) => sessions.get(id));
   });
   const claimsOf = (token) => {

@@ -1,5 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 import { test } from "node:test";
 
 import { HOUR, MINUTE, SECOND, toIso } from "@living-alone/rules/time";
@@ -77,6 +80,32 @@ test("a repeated id, even a merged one, never ends a later alert", async (t) => 
     assert.deepEqual([state, checkIn.id], ["emergency", ids[0]]);
   }
   assert.equal((await user.get("/checkins")).length, 1);
+});
+
+test("a repeated id that names no time does not restart the timers", async (t) => {
+  const { server, user, tap } = await start(t);
+  const id = randomUUID();
+  const first = await tap({ id });
+  await server.passHours(1);
+  const again = await tap({ id });
+  assert.deepEqual([again.checkIn, again.lastCheckInAt], [first.checkIn, atHour(0)]);
+  assert.equal((await user.get("/checkins")).length, 1);
+});
+
+test("a tap whose body is slow to arrive ends an alert that began meanwhile", async (t) => {
+  const server = await startTestServer(t);
+  const { user, contact } = await server.watchedUser();
+  const headers = { authorization: `Bearer ${user.token}`, "content-type": "application/json" };
+  const slow = request(`${server.url}/checkins`, { method: "POST", headers });
+  slow.flushHeaders();
+  await once(server.app.server, "request");
+  await user.get("/me");
+  await server.passHours(7);
+  const [answer] = await once(slow.end(JSON.stringify({ source: "button" })), "response");
+
+  assert.equal((await json(answer)).state, "safe");
+  assert.deepEqual(await contact.heard(), ["warning", "resolved"]);
+  assert.equal((await user.get("/checkins")).length, 2);
 });
 
 test("the date is the check-in's own, and neither zone changes the other", async (t) => {

@@ -1,78 +1,21 @@
-import { randomUUID } from "node:crypto";
-
-import { acceptTap, MERGE_WITHIN, mergeTarget } from "@living-alone/rules/checkIns";
-import { canCredit, credit, recount, unlock } from "@living-alone/rules/energy";
-import { checkIn as applyToTimers } from "@living-alone/rules/timers";
-
 import { lockUsers } from "../accounts/users.js";
-import { insertRows, selectRows, updateRows } from "../db/rows.js";
+import { insertRows, updateRows } from "../db/rows.js";
 import { batched } from "../lib/batch.js";
-import { groupBy, indexBy, pluck } from "../lib/collections.js";
-import { applyChanges } from "../monitor/applyChanges.js";
+import { indexBy, pluck } from "../lib/collections.js";
+import { applyChanges, CHANGING_COLUMNS, rowOfWatch } from "../monitor/applyChanges.js";
 import { transact } from "../work.js";
+import { admitTaps, findRepeated } from "./admit.js";
 
-export const storedCheckIns = ({ db }) =>
-  db.selectFrom("checkIns").selectAll().where("cursor", "is not", null);
+const UNIQUE_VIOLATION = "23505";
 
-// It has every column from the start, because V8 is slow to add properties to a spread copy.
-function unplacedRow(tap, user, now) {
-  const { id = null, userId, source } = tap;
-  const { at, tappedAt, timeZone, localDate } = acceptTap(
-    { at: tap.at, timeZone: tap.timeZone ?? user.timeZone },
-    now,
+const newRows = (outcomes) => outcomes.flatMap(({ rows }) => rows);
+
+function answers(taps, outcomes, savedUsers) {
+  const saved = indexBy(savedUsers, "id");
+  const recordsOf = new Map(outcomes.map(({ watch, records }) => [watch.id, records]));
+  return taps.map(({ userId }) =>
+    saved.has(userId) ? { user: saved.get(userId), record: recordsOf.get(userId).shift() } : null,
   );
-  return { id, userId, source, at, tappedAt, timeZone, localDate, cursor: null, mergedInto: null };
-}
-
-/** The rows that these check-ins may repeat, or be merged into. */
-async function findRelatives(work, checkIns, users) {
-  const sameId = await selectRows(work.db, "checkIns", "id", pluck(checkIns, "id"));
-  const targets = await selectRows(work.db, "checkIns", "id", pluck(sameId, "mergedInto"));
-  // Nothing stored is later than the last check-in, so the usual tap needs no search.
-  const crowded = checkIns.filter(({ userId, at }) => {
-    const { lastCheckInAt } = users.get(userId);
-    return lastCheckInAt !== null && at <= lastCheckInAt + MERGE_WITHIN;
-  });
-  if (crowded.length === 0) return [...sameId, ...targets];
-  const isNear = (eb, { userId, localDate, at }) =>
-    eb.and([eb.and({ userId, localDate }), eb.between("at", at - MERGE_WITHIN, at + MERGE_WITHIN)]);
-  const near = await storedCheckIns(work)
-    .where((eb) => eb.or(crowded.map((checkIn) => isNear(eb, checkIn))))
-    .execute();
-  return [...sameId, ...targets, ...near];
-}
-
-async function progressWith(work, user, row, unsaved) {
-  const progress = JSON.parse(user.progress);
-  if (row.mergedInto) return unlock(progress, row);
-  if (canCredit(progress, row)) return credit(progress, row);
-  const stored = await storedCheckIns(work).where("userId", "=", user.id).execute();
-  return recount([...stored, ...unsaved.filter(({ cursor }) => cursor), row], progress.unlocked);
-}
-
-/** Takes one user's check-ins in turn. Gives the change to them, the new rows, and each one's record. */
-async function admit(work, before, checkIns, relatives) {
-  let user = before;
-  let newest = null;
-  const [rows, records] = [[], []];
-  for (const checkIn of checkIns) {
-    const known = [...relatives, ...rows];
-    let row = known.find(({ id }) => id === checkIn.id);
-    if (!row) {
-      const stored = known.filter(({ cursor }) => cursor);
-      const mergedInto = mergeTarget(checkIn, stored)?.id ?? null;
-      const cursor = mergedInto ? null : user.checkInCount + 1;
-      row = { ...checkIn, id: checkIn.id ?? randomUUID(), cursor, mergedInto };
-      const progress = JSON.stringify(await progressWith(work, user, row, rows));
-      user = { ...user, progress, checkInCount: cursor ?? user.checkInCount };
-      if (!newest || (row.at - newest.at || row.tappedAt - newest.tappedAt) > 0) newest = row;
-      if (checkIn.id || !mergedInto) rows.push(row);
-    }
-    records.push(known.find(({ id }) => id === row.mergedInto) ?? row);
-  }
-  // Only the newest moves the timers, or an older one's reminder would outlive its cycle.
-  const change = newest ? applyToTimers(user, newest, work.now) : { watch: user, steps: [] };
-  return { watch: change.watch, steps: change.steps, rows, records };
 }
 
 /**
@@ -81,30 +24,40 @@ async function admit(work, before, checkIns, relatives) {
  */
 export async function recordTaps(work, taps) {
   const users = indexBy(await lockUsers(work, pluck(taps, "userId")), "id");
-  const checkIns = taps
-    .filter(({ userId }) => users.has(userId))
-    .map((tap) => unplacedRow(tap, users.get(tap.userId), work.now));
-  const checkInsOf = groupBy(checkIns, "userId");
-  const relativesOf = groupBy(await findRelatives(work, checkIns, users), "userId");
-
-  const outcomes = new Map();
-  for (const [id, user] of users)
-    outcomes.set(id, await admit(work, user, checkInsOf(id), relativesOf(id)));
-
-  await insertRows(
-    work.db,
-    "checkIns",
-    [...outcomes.values()].flatMap(({ rows }) => rows),
-  );
-  const saved = indexBy(await applyChanges(work, [...outcomes.values()]), "id");
+  const outcomes = await admitTaps(work, users, taps, await findRepeated(work, taps));
+  await insertRows(work.db, "checkIns", newRows(outcomes));
+  const saved = await applyChanges(work, outcomes);
   await updateRows(work.db, "tokens", pluck(taps, "handsFreeTokenId"), { lastUsedAt: work.now });
-  return taps.map(({ userId }) =>
-    saved.has(userId)
-      ? { user: saved.get(userId), record: outcomes.get(userId).records.shift() }
-      : null,
-  );
+  return answers(taps, outcomes, saved);
+}
+
+/**
+ * The same in one statement, from each tap's `seenUser`, for a plain tap: a new one that owes nobody
+ * an email. Gives null for any other, and for one whose user has changed since they were seen.
+ */
+async function recordPlainTaps({ db, clock, database }, taps) {
+  const users = indexBy(pluck(taps, "seenUser"), "id");
+  const outcomes = await admitTaps({ db, now: clock.now() }, users, taps, []);
+  const plain = outcomes.filter(({ steps, rows }) => steps.length === 0 && rows.length > 0);
+  if (plain.length === 0) return taps.map(() => null);
+
+  const changed = plain.map(({ watch }) => rowOfWatch(watch));
+  const ids = await database.plainTaps.saveUnlessChanged(changed, CHANGING_COLUMNS, newRows(plain));
+  database.announce(ids);
+  const saved = changed.filter(({ id }) => ids.includes(id));
+  return answers(taps, plain, saved);
+}
+
+// A repeated tap is not looked for beforehand. The table's key refuses it.
+function nullIfRepeated(error) {
+  if (error.code !== UNIQUE_VIOLATION) throw error;
+  return null;
 }
 
 /** Gives a function that records one tap. Taps that arrive together share a commit. */
-export const createTapRecorder = (services) =>
-  batched((taps) => transact(services, (work) => recordTaps(work, taps)));
+export function createTapRecorder(services) {
+  const plainly = batched((taps) => recordPlainTaps(services, taps));
+  const inTransaction = batched((taps) => transact(services, (work) => recordTaps(work, taps)));
+  return async (tap) =>
+    (tap.seenUser && (await plainly(tap).catch(nullIfRepeated))) ?? inTransaction(tap);
+}

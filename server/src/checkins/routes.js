@@ -7,7 +7,8 @@ import { selectRows } from "../db/rows.js";
 import { unauthorized } from "../http/errors.js";
 import { digits, integer, listOf, maybeTime, pageSize, text, time } from "../http/schemas.js";
 import { wordsFor } from "../locales/index.js";
-import { createTapRecorder, storedCheckIns } from "./record.js";
+import { storedCheckIns } from "./admit.js";
+import { createTapRecorder } from "./record.js";
 
 const tags = ["Check-ins"];
 const PAGE_SIZE = 1000;
@@ -69,6 +70,7 @@ export function checkInRoutes(app, services) {
       const handsFree = token.kind !== "device";
       const done = await recordTap({
         userId: token.userId,
+        seenUser: token.user,
         id: body.id,
         at: fromIso(body.at),
         timeZone: body.timeZone,

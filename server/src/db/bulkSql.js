@@ -7,7 +7,15 @@ import { PostgresIntrospector } from "kysely";
 const listOf = (columns, write) => columns.map((column) => write(`"${column}"`, column)).join();
 const names = (columns) => listOf(columns, (name) => name);
 
-const postgresRows = (table) => `json_populate_recordset(null::"${table}", $1)`;
+const postgresRows = (table, json) => `json_populate_recordset(null::"${table}", ${json})`;
+
+export const postgresInsert = (table, columns, json) =>
+  `insert into "${table}" (${names(columns)}) select ${names(columns)} from ${postgresRows(table, json)}`;
+
+// The list of ids tells the planner how few rows there are. It can't see into the JSON.
+export const postgresSave = (table, columns, json, ids) =>
+  `update "${table}" set ${listOf(columns, (name) => `${name} = incoming.${name}`)}
+   from ${postgresRows(table, json)} incoming where "${table}".id = incoming.id and "${table}".id = any(${ids})`;
 
 // The answer is JSON too, which is parsed far faster than the driver parses columns.
 const postgresSelect = (table, column, values, ending = "") => [
@@ -19,14 +27,9 @@ const POSTGRES = {
   rowOf: ({ row }) => row,
   select: postgresSelect,
   lock: (table, ids) => postgresSelect(table, "id", ids, "order by id for no key update"),
-  insert: (table, columns, rows) => [
-    `insert into "${table}" (${names(columns)}) select ${names(columns)} from ${postgresRows(table)}`,
-    [JSON.stringify(rows)],
-  ],
-  // The list of ids tells the planner how few rows there are. It can't see into the JSON.
+  insert: (table, columns, rows) => [postgresInsert(table, columns, "$1"), [JSON.stringify(rows)]],
   save: (table, columns, rows) => [
-    `update "${table}" set ${listOf(columns, (name) => `${name} = incoming.${name}`)}
-     from ${postgresRows(table)} incoming where "${table}".id = incoming.id and "${table}".id = any($2)`,
+    postgresSave(table, columns, "$1", "$2"),
     [JSON.stringify(rows), rows.map(({ id }) => id)],
   ],
 };

@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 
 import { createChangeChannel } from "./changeChannel.js";
+import { plainTapSql } from "./plainTapSql.js";
 
 // Times are bigint milliseconds, which a JavaScript number holds exactly.
 const types = new pg.TypeOverrides();
@@ -33,6 +34,7 @@ export function openPostgres(connectionString, log) {
     serialKey: sql`bigserial primary key`,
     announce: channel.announce,
     listen: channel.listen,
+    plainTaps: plainTapSql(pool),
     /**
      * For a transaction that takes the head of a queue. The statistics say that the queue is empty
      * when a burst begins, and the planner would then read and sort all of it for each batch.

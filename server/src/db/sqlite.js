@@ -56,6 +56,8 @@ export function openSqlite(file) {
     serialKey: sql`integer primary key autoincrement`,
     announce: (userIds) => changes.emit("changed", userIds),
     listen: ({ onChange }) => changes.on("changed", onChange),
+    // In this process there are no round trips to save.
+    plainTaps: null,
     preferIndexOrder: async () => {},
     /** Deleted rows stay readable in the write-ahead log until it is emptied. */
     scrub: () => sql`pragma wal_checkpoint(TRUNCATE)`.execute(db),

@@ -7,13 +7,15 @@ import { raiseAlerts } from "../alerts/raise.js";
 import { insertRows, saveRows } from "../db/rows.js";
 import { queueMail } from "../outbox/queue.js";
 
-const CHANGING_COLUMNS = [
+export const CHANGING_COLUMNS = [
   ...Object.keys(NEW_WATCH),
   "dueAt",
   "alertId",
   "checkInCount",
   "progress",
 ];
+
+export const rowOfWatch = (watch) => ({ ...watch, dueAt: nextDueAt(watch) });
 
 const pushEvent = (user) => ({
   id: randomUUID(),
@@ -29,7 +31,7 @@ const pushEvent = (user) => ({
  * watch is the user's whole row. Gives the rows as saved.
  */
 export async function applyChanges(work, changes) {
-  const users = changes.map(({ watch }) => ({ ...watch, dueAt: nextDueAt(watch) }));
+  const users = changes.map(({ watch }) => rowOfWatch(watch));
   const owed = changes.flatMap(({ steps }, index) =>
     steps.map((step) => ({ ...step, user: users[index] })),
   );
