@@ -18,16 +18,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ["<rootDir>/src", "<rootDir>/testing"],
   resolver: "react-native-worklets/jest/resolver",
-  // Named, so that it also applies to the files of rules/ and server/testing/.
-  transform: {
-    "\\.[jt]sx?$": [
-      "babel-jest",
-      {
-        configFile: path.join(__dirname, "babel.config.js"),
-        caller: { name: "metro", bundler: "metro", platform },
-      },
-    ],
-  },
+  // The same for both, as it names the folder of compiled files.
+  id: "living-alone-app",
+  transform: { "\\.[jt]sx?$": ["<rootDir>/testing/transformer.js", { platform }] },
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES}|standard-navigation))`],
   // Under this preset the browser build of axios gives empty answers, and Node's makes real requests.
   moduleNameMapper: { ...fakes, "^axios$": require.resolve("axios/dist/node/axios.cjs") },

@@ -56,11 +56,11 @@ export async function runNodeTests(file, env) {
   return readNodeTestRun(await runNode(args, { cwd: root, env }));
 }
 
-export async function runJest(project) {
+export async function runJest() {
   const jest = path.join(root, "node_modules/jest/bin/jest.js");
-  // The two projects run side by side.
+  // Other jobs run beside it.
   const workers = Math.max(1, Math.floor(availableParallelism() / 2));
   // The acceptance checks run their own files, which are under app/testing/.
-  const args = [jest, "app/src/", "--ci", `--maxWorkers=${workers}`, "--selectProjects", project];
+  const args = [jest, "app/src/", "--ci", `--maxWorkers=${workers}`];
   return readJestRun(await runNode(args, { cwd: appDir }));
 }

@@ -23,10 +23,7 @@ const withWebBuild = async (shared) => shared.webBuild().then(() => ({}));
  * first, so that no core is left alone with a long one at the end.
  */
 export const suites = [
-  {
-    name: "app",
-    jobs: () => ["ios", "android"].map((label) => ({ label, run: () => runJest(label) })),
-  },
+  { name: "app", jobs: () => [{ label: "ios and android", run: runJest }] },
   { name: "bundles", jobs: () => [testFile("scripts/checks/bundles.test.js")] },
   {
     name: "browser",
