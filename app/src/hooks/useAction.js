@@ -3,25 +3,29 @@ import { useRef, useState } from "react";
 import { describeError } from "~/i18n/errors";
 import { logUnexpected } from "~/lib/logger";
 
-/** Gives `{ run, busy, error }` for an async action. `error` is in words, and `run` never rejects. */
-export default function useAction(action) {
-  const [state, setState] = useState({ busy: false, failure: null });
+/**
+ * Gives `{ run, busy, error }` for an async action. `error` is in words, and `run` never rejects.
+ * One that is `instant` is never shown as busy, as drawing that would take longer than the action.
+ */
+export default function useAction(action, { instant = false } = {}) {
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState(null);
   const running = useRef(false);
 
   async function run(...args) {
     if (running.current) return;
     running.current = true;
-    setState({ busy: true, failure: null });
-    let failure = null;
+    if (!instant) setBusy(true);
+    setFailure(null);
     try {
       await action(...args);
     } catch (error) {
       logUnexpected(error, "action");
-      failure = error;
+      setFailure(error);
     }
     running.current = false;
-    setState({ busy: false, failure });
+    if (!instant) setBusy(false);
   }
 
-  return { run, busy: state.busy, error: state.failure && describeError(state.failure) };
+  return { run, busy, error: failure && describeError(failure) };
 }

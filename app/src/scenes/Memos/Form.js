@@ -72,6 +72,7 @@ export default function Form({ id, memo, opened, idea }) {
   const form = useSchemaForm({
     schema: memoSchema,
     defaultValues: opened.draft?.text ?? start,
+    instant: true,
     async save(text) {
       const edit = editOf(start, form.getValues(), choice);
       // Saving is also how the user says that they have read a notice.
@@ -104,16 +105,15 @@ export default function Form({ id, memo, opened, idea }) {
     close();
   }
 
-  // No spinner: drawing one takes longer than the save.
   const footer = (
     <>
       <ErrorBanner message={keeper.failed && !form.error && t("memos.draft.failed")} />
-      <SubmitButton form={form} busy={false} disabled={noRoom} testID="memo-save" />
+      <SubmitButton form={form} disabled={noRoom} testID="memo-save" />
     </>
   );
   return (
     <Screen testID="memo-screen" footer={footer}>
-      <ErrorBanner message={noRoom && !form.busy && t("memos.editor.full", { limit: MAX_MEMOS })} />
+      <ErrorBanner message={noRoom && t("memos.editor.full", { limit: MAX_MEMOS })} />
       <Standing memo={memo} />
       {opened.draft && <DraftNotice onDiscard={() => closeAfter(keeper.discard)} />}
       <TextFields control={form.control} setFocus={form.setFocus} idea={idea} />

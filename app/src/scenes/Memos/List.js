@@ -58,7 +58,7 @@ export default function List({ navigation }) {
       <FlatList
         data={found}
         renderItem={renderRow}
-        initialNumToRender={6}
+        initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
