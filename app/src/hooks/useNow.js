@@ -2,15 +2,21 @@ import { SECOND } from "@living-alone/rules/time";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-import { useClock } from "~/lib/clock";
+import { now, serverTimeAt, useClock } from "~/lib/clock";
 
-/** The server's time, fresh every `interval`, on returning to the app, and when it is corrected. */
-export default function useNow(interval = 10 * SECOND) {
+const LOOK_EVERY = 10 * SECOND;
+
+/**
+ * The server's time, fresh soon after each whole `unit` of it, on returning to the app, and when it
+ * is corrected. Every zone's midnight is on a whole minute.
+ */
+export default function useNow(unit = LOOK_EVERY) {
   const offset = useClock((clock) => clock.offset);
   const [phoneTime, setPhoneTime] = useState(Date.now);
   useEffect(() => {
     const tick = () => setPhoneTime(Date.now());
-    const timer = setInterval(tick, interval);
+    const isOld = () => Math.floor(now() / unit) !== Math.floor(serverTimeAt(phoneTime) / unit);
+    const timer = setInterval(() => isOld() && tick(), LOOK_EVERY);
     const foreground = AppState.addEventListener("change", tick);
     const unsubscribe = useClock.subscribe(tick);
     return () => {
@@ -18,6 +24,6 @@ export default function useNow(interval = 10 * SECOND) {
       foreground.remove();
       unsubscribe();
     };
-  }, [interval]);
+  }, [unit, phoneTime]);
   return phoneTime + offset;
 }

@@ -1,11 +1,11 @@
 /** Times and lists in the user's language. `at` is in epoch milliseconds. */
 import { DAY, daysBetween, HOUR, localDate, MINUTE } from "@living-alone/rules/time";
-import { getCalendars } from "expo-localization";
 import moment from "moment-timezone";
 import "moment/locale/zh-cn";
 
 import { currentLanguage, t } from "~/i18n";
 import { now } from "~/lib/clock";
+import { phoneCalendar } from "~/lib/timeZone";
 import { currentTimeZone } from "~/stores/user";
 
 // Importing a locale makes it the global one.
@@ -17,7 +17,7 @@ export const momentAt = (at, timeZone = currentTimeZone()) =>
   moment.tz(at, timeZone).locale(momentLocale());
 
 const timePattern = () =>
-  t(getCalendars()[0].uses24hourClock ? "common.formats.time24" : "common.formats.time");
+  t(phoneCalendar().uses24hourClock ? "common.formats.time24" : "common.formats.time");
 
 export const formatTime = (at, timeZone) => momentAt(at, timeZone).format(timePattern());
 

@@ -8,6 +8,7 @@ import Icon from "~/components/Icon";
 import Tappable from "~/components/Tappable";
 import Text from "~/components/Text";
 import CrashGuard from "~/layout/CrashGuard";
+import useDrawnAhead from "~/navigation/useDrawnAhead";
 import Calendar from "~/scenes/Calendar";
 import TodayButton from "~/scenes/Calendar/TodayButton";
 import Home from "~/scenes/Home";
@@ -35,6 +36,9 @@ const TABS = [
   { id: "info", name: "Info", getComponent: () => Info, icon: "clipboard-text" },
   { id: "settings", name: "Settings", getComponent: () => Settings, icon: "cog" },
 ];
+
+// Settings, the last, is opened too seldom to be worth drawing ahead.
+const DAILY_TABS = 3;
 
 // Four labels share the screen's width, so they can grow only this far.
 const LABEL_SCALE = 1.2;
@@ -78,6 +82,7 @@ export default function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const drawn = useDrawnAhead(DAILY_TABS);
   const height = 42 + 22 * Math.min(fontScale, LABEL_SCALE) + bottom;
   return (
     <Tab.Navigator
@@ -89,12 +94,12 @@ export default function Tabs() {
         tabBarStyle: { height },
       }}
     >
-      {TABS.map((tab) => (
+      {TABS.map((tab, index) => (
         <Tab.Screen
           key={tab.id}
           name={tab.name}
           getComponent={tab.getComponent}
-          options={optionsOf(tab, t)}
+          options={{ ...optionsOf(tab, t), lazy: index >= drawn }}
         />
       ))}
     </Tab.Navigator>

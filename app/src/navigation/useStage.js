@@ -8,11 +8,14 @@ export default function useStage() {
   const status = useSession((session) => session.status);
   const heard = useUser(({ me }) => me !== null);
   const monitored = useUser(({ me }) => Boolean(me?.lastCheckInAt));
-  const tapped = useTaps(({ unsent, refused }) => unsent.length + refused.length > 0);
+  // One value for both, or each tap that comes and goes would draw every navigator again.
+  const checkedIn = useTaps(
+    ({ unsent, refused }) => monitored || unsent.length + refused.length > 0,
+  );
   const contactsKnown = useContacts(({ known }) => known);
 
   if (status === "signedOut") return "signedOut";
   if (status !== "open" || !heard) return "starting";
-  if (monitored || tapped) return "ready";
+  if (checkedIn) return "ready";
   return contactsKnown ? "setup" : "starting";
 }

@@ -7,6 +7,7 @@ import Icon from "~/components/Icon";
 import Row from "~/components/Row";
 import Section from "~/components/Section";
 import useEnergy from "~/hooks/useEnergy";
+import useOnScreen from "~/hooks/useOnScreen";
 import { formatDate } from "~/i18n/format";
 import { useAchievements } from "~/stores/achievements";
 import { useUser } from "~/stores/user";
@@ -60,7 +61,7 @@ function Achievement({ code, unlockedAt, awaitsSync, streakDays }) {
 /** One shows as unlocked only once the server agrees, so that it never has to be taken back. */
 export default function Achievements() {
   const { t } = useTranslation();
-  const me = useUser((user) => user.me);
+  const me = useOnScreen(useUser, (user) => user.me);
   const seen = useAchievements((achievements) => achievements.seen);
   const { streakDays, unlocked: expected } = useEnergy();
   const unlocked = { ...progressOf(me).unlocked, ...seen };

@@ -9,7 +9,7 @@ import { formatClockTime } from "~/i18n/format";
 import { announce } from "~/lib/announce";
 import DayDetails from "~/scenes/Calendar/DayDetails";
 import Legend from "~/scenes/Calendar/Legend";
-import MonthGrid from "~/scenes/Calendar/MonthGrid";
+import MonthPages from "~/scenes/Calendar/MonthPages";
 import Pager from "~/scenes/Calendar/Pager";
 import useMonth from "~/scenes/Calendar/useMonth";
 import { formatPeriod } from "~/scenes/Calendar/words";
@@ -41,11 +41,11 @@ function Summary({ checkedIn, soFar, usualTime, isRead }) {
 }
 
 export default function MonthCard() {
-  const { i18n } = useTranslation();
   const { width } = useWindowDimensions();
-  const view = useMonth();
+  const { month, year, today, record } = useMonth();
   const [openDate, setOpenDate] = useState(null);
-  const { month, year, days, today } = view;
+  const view = record.describe(month);
+  const { days } = view;
 
   function goTo(next) {
     showMonth(next === monthOf(today) ? null : next);
@@ -66,7 +66,7 @@ export default function MonthCard() {
           onTitle={() => goToYear(Number(month.slice(0, 4)))}
           onTurn={(step) => goTo(addMonths(month, step))}
         >
-          <MonthGrid key={i18n.language} month={month} days={days} onOpen={setOpenDate} />
+          <MonthPages month={month} record={record} onOpen={setOpenDate} />
           <Summary {...view} />
           <Legend withSkipped={Object.values(days).some(({ state }) => state === "skipped")} />
         </Pager>
@@ -77,7 +77,7 @@ export default function MonthCard() {
           onTitle={() => goTo(month)}
           onTurn={(step) => goToYear(year + step)}
         >
-          <YearGrid year={year} dates={view.datesOfYear} today={today} onChoose={goTo} />
+          <YearGrid year={year} dates={record.datesOfYear} today={today} onChoose={goTo} />
         </Pager>
       )}
       {days[openDate] && <DayDetails day={days[openDate]} onClose={() => setOpenDate(null)} />}

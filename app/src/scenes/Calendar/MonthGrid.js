@@ -1,4 +1,5 @@
 import { weeksOf } from "@living-alone/rules/calendar/grid";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Text from "~/components/Text";
@@ -6,8 +7,7 @@ import DayCell, { GRID_TEXT_SCALE, useDayStyles } from "~/scenes/Calendar/DayCel
 import { weekdayNames, weekStart } from "~/scenes/Calendar/words";
 import { SPACE } from "~/theme";
 
-// Cells are keyed by their place, so that a new month updates them instead of making them anew.
-export default function MonthGrid({ month, days, onOpen }) {
+function MonthGrid({ month, days, onOpen }) {
   const dayStyles = useDayStyles();
   function cell(date, weekday) {
     if (!date) return <View key={weekday} style={styles.column} />;
@@ -15,7 +15,7 @@ export default function MonthGrid({ month, days, onOpen }) {
     return <DayCell key={weekday} {...day} styles={dayStyles} onOpen={onOpen} />;
   }
   return (
-    <View testID="calendar-grid">
+    <>
       <View aria-hidden style={[styles.week, styles.names]}>
         {weekdayNames().map((name) => (
           <Text
@@ -35,9 +35,11 @@ export default function MonthGrid({ month, days, onOpen }) {
           {dates.map(cell)}
         </View>
       ))}
-    </View>
+    </>
   );
 }
+
+export default memo(MonthGrid);
 
 const styles = StyleSheet.create({
   week: { flexDirection: "row" },

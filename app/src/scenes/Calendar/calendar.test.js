@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, toIso } from "@living-alone/rules/time";
+import { NavigationContainer } from "@react-navigation/native";
 import { act, render, renderHook, waitFor } from "@testing-library/react-native";
 import Papa from "papaparse";
 
@@ -24,14 +25,21 @@ const world = setUpWorld();
 
 const setClock = (time) => world.server.setClock({ now: toIso(Date.parse(time)) });
 
+function useShownMonth() {
+  const { record, ...shown } = useMonth();
+  return { ...shown, ...record.describe(shown.month) };
+}
+
+const renderOnScreen = (useHook) => renderHook(useHook, { wrapper: NavigationContainer });
+
 /** Signs in with a first check-in at `time`, and watches what the Calendar tab would show. */
 async function start(time, timeZone = "UTC") {
   await setClock(time);
   phone.timeZone = timeZone;
   const user = await world.signIn({ contacts: [] });
   const frames = [];
-  const { result } = renderHook(() => {
-    const frame = { ...useMonth(), energy: useEnergy() };
+  const { result } = renderOnScreen(function useFrame() {
+    const frame = { ...useShownMonth(), energy: useEnergy() };
     frames.push(frame);
     return frame;
   });
@@ -110,7 +118,7 @@ describe("dates", () => {
     await world.signIn({ contacts: [] });
     jest.useFakeTimers({ doNotFake: ["setTimeout", "clearTimeout", "setImmediate", "nextTick"] });
     try {
-      const { result, unmount } = renderHook(useMonth);
+      const { result, unmount } = renderOnScreen(useShownMonth);
       expect(result.current.days["2030-03-31"].isToday).toBe(true);
       act(() => jest.advanceTimersByTime(3 * MINUTE));
       expect(result.current.days["2030-04-01"]).toMatchObject({ state: "open", isToday: true });
@@ -143,7 +151,7 @@ describe("taps", () => {
     setConnected(false);
     await world.restart();
     useClock.setState(({ offset }) => ({ offset: offset + 2 * DAY }));
-    const { result } = renderHook(useMonth);
+    const { result } = renderOnScreen(useShownMonth);
     await waitFor(() => expect(result.current.days["2030-04-15"].state).toBe("checkedIn"));
     expect(result.current.days["2030-04-16"].state).toBe("unknown");
   });
@@ -219,7 +227,7 @@ describe("sync", () => {
     expect(await storedIds()).toHaveLength(2500);
 
     showMonth("2020-02");
-    const { result } = renderHook(useMonth);
+    const { result } = renderOnScreen(useShownMonth);
     await waitFor(() => expect(result.current).toMatchObject({ checkedIn: 29, soFar: 29 }));
     expect(useCalendar.getState().read.checkIns.length).toBeLessThan(100);
   });
