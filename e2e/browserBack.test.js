@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { finishSetup, gone, press, see, signIn, type } from "./steps/account.js";
+import { finishSetup, gone, press, reload, see, signIn, type } from "./steps/account.js";
 import { openPhone } from "./support/phone.js";
 
 test("the browser's Back goes back inside the app, and leaves it only from Home", async (t) => {
@@ -40,7 +40,7 @@ test("the browser's Back goes back inside the app, and leaves it only from Home"
   await press(page, "settings-contacts");
   await settledAt(2);
   assert.equal(page.url(), `${server.url}/`);
-  await page.reload();
+  await reload(page);
   await see(page, "home-state");
   await backFrom(0);
   assert.equal(page.url(), `${server.url}/healthz`);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { ANN, gone, press, see, startMonitoring, type } from "./steps/account.js";
+import { ANN, gone, press, reload, see, startMonitoring, type } from "./steps/account.js";
 import { enterFields, fillMedicalForm, saveMedicalForm } from "./steps/medical.js";
 import { assertAccessible } from "./support/axe.js";
 import { openPhone } from "./support/phone.js";
@@ -35,7 +35,7 @@ test("the medical screens are accessible, keep a draft through a reload, and wor
   // Writes take turns, so once this one is done the draft is stored too.
   await enterFields(page, "bloodType", { bloodType: "B+" });
 
-  await page.reload();
+  await reload(page);
   await press(page, "tab-info");
   await see(page, "medical-draft", "Allergies");
   await assertAccessible(page, "Info");

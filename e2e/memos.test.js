@@ -5,7 +5,7 @@ import { test } from "node:test";
 
 import { newRecoveryCode } from "@living-alone/rules/memos/recoveryCode";
 
-import { gone, press, see, signIn, startMonitoring, type } from "./steps/account.js";
+import { gone, press, reload, see, signIn, startMonitoring, type } from "./steps/account.js";
 import { openMemo, pickBackup, submitCode, writeMemo } from "./steps/memos.js";
 import { assertAccessible } from "./support/axe.js";
 import { openPhone } from "./support/phone.js";
@@ -33,7 +33,7 @@ test("memos are drafted, searched and backed up, and come back on a new phone", 
   await type(page, "memo-body", "half a thought");
   await press(page, "header-back");
   await see(page, "memos-row", "Unsaved draft");
-  await page.reload();
+  await reload(page);
   await press(page, "tab-info");
   await openMemo(page, BANKBOOK.title);
   assert.equal(await valueOf(page, "memo-body"), "half a thought");

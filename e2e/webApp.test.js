@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { gone, passHours, press, returnToApp, see, startMonitoring } from "./steps/account.js";
+import {
+  gone,
+  passHours,
+  press,
+  reload,
+  returnToApp,
+  see,
+  startMonitoring,
+} from "./steps/account.js";
 import { storedNames } from "./steps/browserStorage.js";
 import { assertAccessible } from "./support/axe.js";
 import { openPhone } from "./support/phone.js";
@@ -16,11 +24,11 @@ test("with the server gone the app still opens, and keeps a tap across a reload"
   await server.stop();
   await (await context.newCDPSession(page)).send("Network.clearBrowserCache");
 
-  await page.reload();
+  await reload(page);
   await see(page, "home-offline");
   await press(page, "home-check-in");
   await see(page, "home-not-synced");
-  await page.reload();
+  await reload(page);
   await see(page, "home-not-synced");
 });
 
@@ -42,7 +50,7 @@ test("two tabs keep each other's taps, and sign out together", async (t) => {
   await see(page, "home-not-synced");
   await second.close();
   await context.unroute("**/checkins");
-  await page.reload();
+  await reload(page);
   await see(page, "home-last-check-in", "just now");
   await returnToApp(page);
   assert.equal((await call("GET", "/checkins?after=0")).length, 3);

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { allRows, lastingStorage, storedBytes } from "../../server/testing/stored.js";
 import { startTestServer } from "../../server/testing/testServer.js";
-import { press, returnToApp, see, startMonitoring, type } from "../steps/account.js";
+import { press, reload, returnToApp, see, startMonitoring, type } from "../steps/account.js";
 import { openMemo, writeMemo } from "../steps/memos.js";
 import { openPhone } from "../support/phone.js";
 
@@ -76,7 +76,7 @@ test("10. Memo privacy", async (t) => {
   await see(page, "memos-row", "Unsaved draft");
   await returnToApp(page);
   await server.passHours(48);
-  await page.reload();
+  await reload(page);
   await press(page, "tab-info");
   await see(page, "memos-row", PRIVATE.title);
 

@@ -13,6 +13,13 @@ export const see = (page, testId, text) =>
 
 export const gone = (page, testId) => page.getByTestId(testId).waitFor({ state: "hidden" });
 
+/** The app moves the browser's history a moment after it goes back, which cancels a reload under way. */
+export const reload = (page) =>
+  page.reload().catch((error) => {
+    if (!error.message.includes("ERR_ABORTED")) throw error;
+    return page.reload();
+  });
+
 export const mailTo = (server, address, kind) => peopleOf(server).mailTo(address, kind);
 
 export async function signIn({ page, server }, email) {
