@@ -6,8 +6,6 @@ import { applyChanges, CHANGING_COLUMNS, rowOfWatch } from "../monitor/applyChan
 import { transact } from "../work.js";
 import { admitTaps, findRepeated } from "./admit.js";
 
-const UNIQUE_VIOLATION = "23505";
-
 const newRows = (outcomes) => outcomes.flatMap(({ rows }) => rows);
 
 function answers(taps, outcomes, savedUsers) {
@@ -38,7 +36,7 @@ export async function recordTaps(work, taps) {
 async function recordPlainTaps({ db, clock, database }, taps) {
   const users = indexBy(pluck(taps, "seenUser"), "id");
   const outcomes = await admitTaps({ db, now: clock.now() }, users, taps, []);
-  const plain = outcomes.filter(({ steps, rows }) => steps.length === 0 && rows.length > 0);
+  const plain = outcomes.filter(({ steps, rows }) => steps.length === 0 && rows.length === 1);
   if (plain.length === 0) return taps.map(() => null);
 
   const changed = plain.map(({ watch }) => rowOfWatch(watch));
@@ -48,16 +46,9 @@ async function recordPlainTaps({ db, clock, database }, taps) {
   return answers(taps, plain, saved);
 }
 
-// A repeated tap is not looked for beforehand. The table's key refuses it.
-function nullIfRepeated(error) {
-  if (error.code !== UNIQUE_VIOLATION) throw error;
-  return null;
-}
-
 /** Gives a function that records one tap. Taps that arrive together share a commit. */
 export function createTapRecorder(services) {
   const plainly = batched((taps) => recordPlainTaps(services, taps));
   const inTransaction = batched((taps) => transact(services, (work) => recordTaps(work, taps)));
-  return async (tap) =>
-    (tap.seenUser && (await plainly(tap).catch(nullIfRepeated))) ?? inTransaction(tap);
+  return async (tap) => (tap.seenUser && (await plainly(tap))) ?? inTransaction(tap);
 }

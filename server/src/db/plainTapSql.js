@@ -18,9 +18,12 @@ const saveTaps = (userColumns, checkInColumns) => `
     select id from users where id = any($2) and xmin = ($3::xid[])[array_position($2, id)]
     for no key update skip locked
   ),
-  saved as (${postgresSave("users", userColumns, "$1", "array(table unchanged)")}),
-  inserted as (${postgresInsert("checkIns", checkInColumns, "$4")} where "userId" in (table unchanged))
-  select id as row from unchanged`;
+  inserted as (
+    ${postgresInsert("checkIns", checkInColumns, "$4")} where "userId" in (table unchanged)
+    on conflict (id, "userId") do nothing returning "userId"
+  ),
+  saved as (${postgresSave("users", userColumns, "$1", "array(table inserted)")})
+  select "userId" as row from inserted`;
 
 export function plainTapSql(pool) {
   const run = async (name, text, values) =>
@@ -28,7 +31,10 @@ export function plainTapSql(pool) {
   return {
     /** Each session comes with its `user`, who has a `version`. */
     findSessions: (ids) => run("findSessions", SESSIONS, [ids]),
-    /** Saves the users whom nobody has changed or locked since, with their check-ins. Gives their ids. */
+    /**
+     * Saves each user with their one check-in, unless that is a repeat, or the user has been changed
+     * or locked since their `version`. Gives the ids of those saved.
+     */
     saveUnlessChanged: (users, columns, checkIns) =>
       run("saveUnlessChanged", saveTaps(columns, Object.keys(checkIns[0])), [
         JSON.stringify(users),

@@ -28,7 +28,8 @@ const pushEvent = (user) => ({
 
 /**
  * Carries out what the timers decided for locked users. Each change is `{ watch, steps }`, where the
- * watch is the user's whole row. Gives the rows as saved.
+ * watch is the user's whole row. Gives the rows as saved. On PostgreSQL, a tap with no steps goes
+ * round it: see `recordPlainTaps`.
  */
 export async function applyChanges(work, changes) {
   const users = changes.map(({ watch }) => rowOfWatch(watch));
