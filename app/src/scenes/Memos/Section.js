@@ -103,9 +103,12 @@ function Overview({ memos, newDrafts, backup }) {
 export default function MemosSection() {
   const { t } = useTranslation();
   const { error, ...list } = useMemos();
+  const navigation = useNavigation();
   useEffect(() => {
     listMemos();
-  }, []);
+    // The tab is drawn before it is opened, and the keystore may have been locked then.
+    return navigation.addListener("focus", () => useMemos.getState().error && listMemos());
+  }, [navigation]);
   return (
     <Section icon="notebook-outline" title={t("memos.title")} testID="memos-section">
       <ErrorBanner

@@ -1,4 +1,5 @@
-import { act, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { bodiesOnServer, listed, write, writeElsewhere } from "../../../testing/memos";
 import { phone, setAppState } from "../../../testing/phone";
@@ -63,4 +64,21 @@ test.each([
   await act(syncMemos);
   expect(await bodiesOnServer(user)).toEqual([]);
   expect(await listed()).toContain("private: typed");
+});
+
+test("a keystore that is locked while Info is drawn ahead is not spoken of, and is tried again", async () => {
+  await world.signIn();
+  await write({ title: "Keys", body: "Next door" });
+  await world.restart();
+  phone.keystoreLocked = true;
+  showApp();
+  await waitFor(() => expect(useMemos.getState().error).toMatchObject({ code: "keystoreLocked" }));
+  await screen.findByTestId("error-banner", { includeHiddenElements: true });
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+    expect.stringContaining("locked"),
+  );
+
+  phone.keystoreLocked = false;
+  await press("tab-info");
+  await see("memos-row", "Keys");
 });
