@@ -45,12 +45,16 @@ async function readBrowserStorage() {
   const hex = new TextDecoder().decode(await unseal(secret.key, secret));
   const raw = Uint8Array.from(hex.match(/../g), (pair) => parseInt(pair, 16));
   const key = await crypto.subtle.importKey("raw", raw, "AES-GCM", false, ["decrypt"]);
-  const files = entries.filter(([name, value]) => name.includes(".db") && value?.iv);
   const bytesOf = (buffer) => Array.from(new Uint8Array(buffer));
+  const partsOf = (name) =>
+    entries.filter(([at]) => at.includes(`${name}.part.`)).flatMap(([, part]) => bytesOf(part));
+  const files = entries
+    .filter(([name, value]) => name.includes(".db") && value?.iv)
+    .map(([name, value]) => ({ ciphertext: Uint8Array.from(partsOf(name)), ...value }));
   return {
     text: JSON.stringify([entries, localStorage, sessionStorage, document.cookie, history.state]),
-    sealed: entries.flatMap(([, value]) => bytesOf(value?.ciphertext)),
-    database: (await Promise.all(files.map(([, file]) => unseal(key, file)))).flatMap(bytesOf),
+    sealed: [...entries.flatMap(([, value]) => bytesOf(value?.ciphertext)), ...partsOf(".db")],
+    database: (await Promise.all(files.map((file) => unseal(key, file)))).flatMap(bytesOf),
   };
 }
 

@@ -1,11 +1,11 @@
-import { useId } from "react";
+import { memo, useId } from "react";
 import { TextInput } from "react-native";
 
 import Field, { useFieldStyles } from "~/components/Field";
 import { useTheme } from "~/theme";
 
 /** Other props, `ref` among them, go to the TextInput. Set no `maxLength`: it would cut a paste. */
-export default function TextField({ label, help, error, style, ...props }) {
+function TextField({ label, help, error, style, ...props }) {
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const noteId = useId();
@@ -30,3 +30,6 @@ export default function TextField({ label, help, error, style, ...props }) {
     </Field>
   );
 }
+
+// A form tells all its fields of each blur and submit, and a long text is slow to draw again.
+export default memo(TextField);

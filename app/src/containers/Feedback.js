@@ -12,11 +12,9 @@ import Text from "~/components/Text";
 import { hideToast, useFeedback } from "~/stores/feedback";
 import { COLUMN, RADIUS, SPACE, TARGET, themedStyles, useTheme } from "~/theme";
 
-// It lies over the header's title and lets taps through, so it hides no button and blocks none.
 function Toast({ toast }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const { top } = useSafeAreaInsets();
   const { message, tone } = toast;
   useEffect(() => {
     const timer = setTimeout(hideToast, (toast.tone === "safe" ? 4 : 8) * SECOND);
@@ -24,19 +22,17 @@ function Toast({ toast }) {
   }, [toast]);
   const colours = { backgroundColor: tones[tone].tint, borderColor: tones[tone].strong };
   return (
-    <View style={[styles.layer, { top }]}>
-      <View style={[styles.toast, colours]}>
-        <Icon name={TONE_ICONS[tone]} tone={tone} />
-        <Text
-          variant="label"
-          tone={tone}
-          maxFontSizeMultiplier={1.4}
-          style={styles.message}
-          testID="toast"
-        >
-          {message}
-        </Text>
-      </View>
+    <View style={[styles.toast, colours]}>
+      <Icon name={TONE_ICONS[tone]} tone={tone} />
+      <Text
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={1.4}
+        style={styles.message}
+        testID="toast"
+      >
+        {message}
+      </Text>
     </View>
   );
 }
@@ -70,16 +66,19 @@ function Question({ title, message, choices, cancelLabel, answer }) {
 }
 
 export default function Feedback() {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   const { toast, question } = useFeedback();
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      <View style={[styles.layer, { top }]}>{toast && <Toast toast={toast} />}</View>
       {question && <Question {...question} />}
     </>
   );
 }
 
 const useStyles = themedStyles(() => ({
+  // It lies over the header's title and lets taps through, so it hides no button and blocks none.
   layer: {
     position: "absolute",
     left: TARGET,

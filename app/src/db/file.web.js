@@ -5,6 +5,7 @@
 import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { delMany, get, keys, setMany } from "idb-keyval";
 
+import { entriesOf, readSealed } from "~/db/sealedParts.web";
 import { Failure } from "~/lib/failure";
 import { tellOtherTabs } from "~/lib/otherTabs";
 import { newId } from "~/lib/random";
@@ -62,7 +63,7 @@ export async function openFile(name, keyBytes) {
     if (sqlite && latest === revision) return sqlite;
     // Another tab has removed this account's data, which a write from here would bring back.
     if (!latest && typeof revision === "string") throw new Failure("accountClosed");
-    const fresh = await inMemory(latest && (await unseal(key, await get(name))));
+    const fresh = await inMemory(latest && (await unseal(key, await readSealed(name))));
     await sqlite?.closeAsync();
     sqlite = fresh;
     revision = latest;
@@ -74,7 +75,7 @@ export async function openFile(name, keyBytes) {
     revision = UNSAVED;
     const next = newId();
     await setMany([
-      [name, await seal(key, await sqlite.serializeAsync())],
+      ...entriesOf(name, await seal(key, await sqlite.serializeAsync())),
       [revisionKey(name), next],
       ...staged,
     ]);
