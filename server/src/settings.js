@@ -11,10 +11,16 @@ const PROJECT_ROOT = fileURLToPath(new URL("../..", import.meta.url));
 export class SetupError extends Error {}
 
 /** Any error as one line that begins with what the operator has to look at. */
-export const blameOn = (culprit, error) =>
-  error instanceof SetupError
-    ? error
-    : new SetupError(`${culprit}: ${error.message || error.code}`);
+export function blameOn(culprit, error) {
+  if (error instanceof SetupError) return error;
+  // The driver loads as the first file is opened, and that file is not at fault.
+  if (/^ERR_DLOPEN_/.test(error.code)) {
+    return new SetupError(
+      `The SQLite driver does not load in Node ${process.version}. Run: npm rebuild better-sqlite3`,
+    );
+  }
+  return new SetupError(`${culprit}: ${error.message || error.code}`);
+}
 
 export const isLoopback = (host) =>
   /^(localhost|::1|\[::1\])$/i.test(host) || (isIPv4(host) && host.startsWith("127."));

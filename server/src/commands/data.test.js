@@ -87,6 +87,16 @@ function sqliteTests() {
     await succeeds("restore", crashed, file);
     await assertTimersRestart(t, crashed, server, user);
   });
+
+  test("a driver that does not load, as after an upgrade of Node, is not blamed on the data", async (t) => {
+    const { env, server, file } = await liveBackup(t);
+    await server.stop();
+    const broken = { ...env, NODE_OPTIONS: "--no-addons" };
+    const advice = /^The SQLite driver .* npm rebuild better-sqlite3/;
+    await refuses(advice, "serve", broken);
+    await refuses(advice, "backup", broken, `${file}2`);
+    await refuses(advice, "restore", broken, file);
+  });
 }
 
 function postgresTests() {

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import Database from "better-sqlite3";
 
-import { isSecret, SetupError } from "../settings.js";
+import { blameOn, isSecret, SetupError } from "../settings.js";
 
 const OWNER_ONLY = 0o600;
 
@@ -21,10 +21,9 @@ export function lockDataFolder(dataDir) {
     lock.exec("begin exclusive");
     return () => lock.close();
   } catch (error) {
+    if (error.code !== "SQLITE_BUSY") throw blameOn(`DATA_DIR ${dataDir} can't be used`, error);
     throw new SetupError(
-      error.code === "SQLITE_BUSY"
-        ? `DATA_DIR ${dataDir} is in use by a running server. Several servers need PostgreSQL.`
-        : `DATA_DIR ${dataDir} can't be used (${error.code}).`,
+      `DATA_DIR ${dataDir} is in use by a running server. Several servers need PostgreSQL.`,
     );
   }
 }
