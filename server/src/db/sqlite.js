@@ -43,6 +43,8 @@ export function openSqlite(file) {
   connection.pragma("secure_delete = ON");
   // A statement over many rows keeps an undo journal, which would otherwise be a temporary file.
   connection.pragma("temp_store = MEMORY");
+  // In KB. The system caches the file too, so the default of 16 MB costs memory and gains little.
+  connection.pragma("cache_size = -2000");
 
   const db = new Kysely({
     dialect: new TransactionalDialect({ database: reusingStatements(connection) }),
