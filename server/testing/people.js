@@ -19,7 +19,11 @@ export function peopleOf(server) {
     });
     assert.equal(added.status, 201, added.body.error?.message);
     const inviteUrl = linkIn((await mailTo(email, "invite")).at(-1), "invite");
-    if (confirmed) await press(inviteUrl, "confirm");
+    if (confirmed) {
+      await press(inviteUrl, "confirm");
+      // Left in the outbox, the user's notice of this would turn up among a test's later mail.
+      await server.mail();
+    }
     return {
       ...added.body,
       inviteUrl,
